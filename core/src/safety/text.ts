@@ -1,0 +1,26 @@
+import type { Language } from '../languages';
+import type { HazardKey, StepKey } from './hazards';
+import type { BleachFoe } from './warnings';
+
+/** Every word of the hazard catalogue in one language. */
+export interface SafetyText {
+  hazards: Record<HazardKey, { name: string; why: string }>;
+  steps: Record<StepKey, string>;
+  clashes: Record<BleachFoe, { title: string; between: string }>;
+  betweenAdvice: string;
+  within: string;
+  quoted: string;
+  andMore: string;
+}
+
+const LOADERS: Record<Language, () => Promise<{ default: SafetyText }>> = {
+  en: () => import('./text/en.json'),
+  es: () => import('./text/en.json'),
+  fr: () => import('./text/en.json'),
+  de: () => import('./text/en.json'),
+  tr: () => import('./text/en.json'),
+};
+
+export async function loadSafetyText(language: Language): Promise<SafetyText> {
+  return (await LOADERS[language]()).default;
+}
