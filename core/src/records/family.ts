@@ -1,4 +1,4 @@
-import type { BoardRecord, Change, RecordRef, RecordType, Tombstone } from './model';
+import type { Change, RecordRef, RecordType, Tombstone } from './model';
 
 /** The record types that are deleted along with each type. */
 export const CHILD_TYPES: Partial<Record<RecordType, readonly RecordType[]>> = {
@@ -10,9 +10,10 @@ export function isTombstone(change: Change): change is Tombstone {
   return 'deleted' in change;
 }
 
-export function parentOf(record: BoardRecord): RecordRef | null {
-  if ('roomId' in record) return { type: 'room', id: record.roomId };
-  if ('taskId' in record) return { type: 'task', id: record.taskId };
+/** Null for a room, a session or a tombstone. */
+export function parentOf(record: RecordRef & { roomId?: string; taskId?: string }): RecordRef | null {
+  if (record.roomId) return { type: 'room', id: record.roomId };
+  if (record.taskId) return { type: 'task', id: record.taskId };
   return null;
 }
 

@@ -1,0 +1,28 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { SQLiteStatement } from 'expo-sqlite';
+import { claimStorage } from './claimStorage';
+import type { SqlDriver, SqlValue } from './sql';
+
+export async function openExpoDriver(onWaiting: () => void): Promise<SqlDriver> {
+  await claimStorage(onWaiting);
+  const database = await openDatabaseAsync('planner.db');
+  // Each call crosses to another thread, so a statement is prepared only once.
+  const statements = new Map<string, SQLiteStatement>();
+
+  return {
+    exec: (sql) => database.execAsync(sql),
+    async all<Row>(sql: string, params: readonly SqlValue[] = []): Promise<Row[]> {
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.delete(sql);
+      try {
+        const rows = await (await statement.executeAsync<Row>([...params])).getAllAsync();
+        statements.set(sql, statement);
+        return rows;
+      } catch (error) {
+        // A statement that failed reports the same error again when it is next reset or finalised.
+        await statement.finalizeAsync().catch(() => undefined);
+        throw error;
+      }
+    },
+  };
+}
