@@ -15,10 +15,10 @@ export interface SafetyText {
 
 const LOADERS: Record<Language, () => Promise<{ default: SafetyText }>> = {
   en: () => import('./text/en.json'),
-  es: () => import('./text/en.json'),
-  fr: () => import('./text/en.json'),
-  de: () => import('./text/en.json'),
-  tr: () => import('./text/en.json'),
+  es: () => import('./text/es.json'),
+  fr: () => import('./text/fr.json'),
+  de: () => import('./text/de.json'),
+  tr: () => import('./text/tr.json'),
 };
 
 export async function loadSafetyText(language: Language): Promise<SafetyText> {

@@ -8,10 +8,10 @@ type Outline = Omit<Template, 'id' | 'name' | 'steps'>;
 
 const WORDS: Record<Language, () => Promise<{ default: Words }>> = {
   en: () => import('./words/en.json'),
-  es: () => import('./words/en.json'),
-  fr: () => import('./words/en.json'),
-  de: () => import('./words/en.json'),
-  tr: () => import('./words/en.json'),
+  es: () => import('./words/es.json'),
+  fr: () => import('./words/fr.json'),
+  de: () => import('./words/de.json'),
+  tr: () => import('./words/tr.json'),
 };
 
 /** In the order in which they are offered: by room kind, the basics first. */
