@@ -46,7 +46,7 @@ export interface TaskTicks {
   takenBack: readonly string[];
 }
 
-export const DEPARTURES = ['deleted', 'doneElsewhere', 'readOnly'] as const;
+export const DEPARTURES = ['deleted', 'doneElsewhere'] as const;
 /** Why a task left the session without the user's say. */
 export type Departure = (typeof DEPARTURES)[number];
 

@@ -1,0 +1,63 @@
+import { dayOf, daysBetween } from '../planner/days';
+import type { PlannedRoom } from '../planner/overview';
+import type { Day } from '../records/model';
+import type { RunningSession, SessionView } from './model';
+import { isUnfinished } from './progress';
+import type { Work } from './work';
+
+const LONG_ABSENCE_DAYS = 14;
+
+export interface Opening {
+  id: string;
+  now: Date;
+  view: SessionView;
+  /** In working order. */
+  work: readonly Work[];
+  rooms: readonly PlannedRoom[];
+  /** The last day on which a session got a task done. */
+  lastCleanedOn: Day | null;
+}
+
+export function beginSession({ id, now, view, work, rooms, lastCleanedOn }: Opening): RunningSession {
+  const day = dayOf(now);
+  const roomIds = new Set(work.map(({ planned }) => planned.room.id));
+  const longAbsent = lastCleanedOn !== null && daysBetween(lastCleanedOn, day) >= LONG_ABSENCE_DAYS;
+  return {
+    id,
+    day,
+    startedAt: now.toISOString(),
+    lastActiveAt: now.toISOString(),
+    activeMs: 0,
+    view,
+    queue: work.map(({ asQueued }) => asQueued),
+    currentId: work[0]?.planned.task.id ?? null,
+    ticks: {},
+    done: [],
+    skippedIds: [],
+    skippedOffered: false,
+    editedIds: [],
+    departures: {},
+    scoresBefore: Object.fromEntries(rooms.filter(({ room }) => roomIds.has(room.id)).map(({ room, score }) => [room.id, score])),
+    welcome: longAbsent ? 'returned' : null,
+    lastMoment: null,
+    overdueMentioned: false,
+  };
+}
+
+/**
+ * Starting afresh while a session is paused must not cost the user their place. Ticks on tasks that both
+ * hold move to the new one, so that they are neither lost nor counted twice.
+ */
+export function handOver(
+  paused: RunningSession,
+  fresh: RunningSession,
+): { paused: RunningSession; fresh: RunningSession } {
+  const ticks = Object.entries(paused.ticks);
+  const moves = (taskId: string): boolean => isUnfinished(paused, taskId) && isUnfinished(fresh, taskId);
+  const moving = ticks.filter(([taskId]) => moves(taskId));
+  const inHand = moving.find(([taskId]) => taskId === paused.currentId);
+  return {
+    paused: { ...paused, ticks: Object.fromEntries(ticks.filter(([taskId]) => !moves(taskId))) },
+    fresh: { ...fresh, ticks: Object.fromEntries(moving), currentId: inHand?.[0] ?? fresh.currentId },
+  };
+}
