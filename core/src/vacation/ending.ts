@@ -25,14 +25,22 @@ export function catchUpDay(index: number, count: number, today: Day): Day {
 }
 
 /** What ending a vacation today does to the board. */
-export function vacationEnding(facts: BoardFacts, vacation: ActiveVacation, newId: () => string): VacationEnding {
+export function vacationEnding(
+  facts: BoardFacts,
+  vacation: ActiveVacation,
+  newId: () => string,
+): VacationEnding {
   const { today } = facts;
   // Flying west or resetting the clock can put today before the first day.
   const range = { from: vacation.from < today ? vacation.from : today, to: today };
   // While a vacation runs the planner already counts its days, so these are the dates after the shift.
   const rooms = overviewOf({ ...facts, vacation }).rooms.filter(({ room }) => vacationHolds(vacation, room));
-  const overdue = rooms.flatMap(({ tasks }) => tasks.filter((task) => task.overdueDays > 0)).sort(soonestFirst);
-  const dayOfTask = new Map(overdue.map((planned, index) => [planned, catchUpDay(index, overdue.length, today)]));
+  const overdue = rooms
+    .flatMap(({ tasks }) => tasks.filter((task) => task.overdueDays > 0))
+    .sort(soonestFirst);
+  const dayOfTask = new Map(
+    overdue.map((planned, index) => [planned, catchUpDay(index, overdue.length, today)]),
+  );
 
   const shifts = rooms.flatMap(({ room, tasks }): Unstamped<Shift>[] => {
     const catchUp = tasks.flatMap((planned) => {
@@ -53,5 +61,8 @@ export function catchUpPlan(overview: Overview, shifts: Iterable<Shift>, today: 
     const notDoneSince = (planned?.lastDone?.id ?? null) === lastCompletionId;
     if (planned?.dueAt === day && day >= today && notDoneSince) waiting.add(planned);
   }
-  return [...groupBy([...waiting].sort(soonestFirst), (planned) => planned.dueAt)].map(([day, tasks]) => ({ day, tasks }));
+  return [...groupBy([...waiting].sort(soonestFirst), (planned) => planned.dueAt)].map(([day, tasks]) => ({
+    day,
+    tasks,
+  }));
 }

@@ -8,7 +8,8 @@ import { factsOf } from '../storage/state';
 /** Starting again while away keeps the first day. */
 export function startVacation(board: Board, away: ActiveVacation['away']): Promise<void> {
   return board.write((draft) => {
-    if (!draft.board.docs.vacation) draft.setDoc('vacation', { from: draft.today, startedAt: draft.now, away });
+    if (!draft.board.docs.vacation)
+      draft.setDoc('vacation', { from: draft.today, startedAt: draft.now, away });
   });
 }
 

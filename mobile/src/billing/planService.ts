@@ -38,6 +38,8 @@ export interface PlanService {
   refreshIfDue(): Promise<void>;
   buy(productId: ProductId): Promise<BuyOutcome>;
   restore(): Promise<RestoreOutcome>;
+  /** Forgets a request for approval, of whose refusal no store would tell. */
+  stopWaiting(): Promise<void>;
 }
 
 interface PlanServiceOptions {
@@ -93,6 +95,10 @@ export function createPlanService({ billing, storage, now, reconcile }: PlanServ
   }
 
   async function ask(): Promise<PlanStatus> {
+    if (!memory) {
+      const { answer, pending } = await recall();
+      state.setState({ status: planStatus(answer, pending, now()), answeredAt: answer?.answeredAt ?? null });
+    }
     const [answer, products] = await Promise.all([
       answerTo(billing.getEntitlement()),
       answerTo(billing.getProducts()),
@@ -128,5 +134,10 @@ export function createPlanService({ billing, storage, now, reconcile }: PlanServ
     refreshIfDue: () => inTurn(async () => void (now().getTime() >= dueAt && (await ask()))),
     buy: (productId) => inTurn(() => buy(productId)),
     restore: () => inTurn(restore),
+    stopWaiting: () =>
+      inTurn(async () => {
+        memory = { ...(await recall()), pending: null };
+        await ask();
+      }),
   };
 }

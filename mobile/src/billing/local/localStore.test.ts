@@ -1,6 +1,6 @@
 import { FULL_DAY, HOUR } from '@hcs/core/plan/entitlement';
-import { createBench } from '../testing/bench';
-import { describeBillingContract } from '../testing/billingContract';
+import { createBench } from '../../../test/billing/bench';
+import { describeBillingContract } from '../../../test/billing/contract';
 import type { StoreCommand } from './commands';
 import type { AccountId, AccountSwitch } from './state';
 

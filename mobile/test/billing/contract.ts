@@ -1,9 +1,9 @@
 import { FULL_DAY, HOUR, PRODUCT_IDS } from '@hcs/core/plan/entitlement';
 import type { ProductId } from '@hcs/core/plan/entitlement';
 import { hasPlus } from '@hcs/core/plan/status';
-import type { Billing, KeyValueStorage } from '../billing';
-import { createPlanService } from '../planService';
-import type { PlanService } from '../planService';
+import type { Billing, KeyValueStorage } from '../../src/billing/billing';
+import { createPlanService } from '../../src/billing/planService';
+import type { PlanService } from '../../src/billing/planService';
 
 export type Person = 'buyer' | 'relative' | 'child' | 'outsider';
 
