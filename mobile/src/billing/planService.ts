@@ -7,7 +7,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Billing, KeyValueStorage, Product, PurchaseFailure } from './billing';
 import { oneAtATime } from './oneAtATime';
 
-export const LAST_ANSWER_KEY = 'billing.lastAnswer';
+const LAST_ANSWER_KEY = 'billing.lastAnswer';
 export const STORE_TIMEOUT = 15_000;
 
 /** What outlives the app, so that a launch with no connection knows as much as the last one did. */
@@ -50,6 +50,16 @@ interface PlanServiceOptions {
   reconcile(status: PlanStatus): Promise<void>;
 }
 
+/** A damaged copy counts as none, since the store's next answer replaces it. */
+function memoryFrom(saved: string | null): Memory {
+  const blank = { answer: null, pending: null };
+  try {
+    return { ...blank, ...(JSON.parse(saved ?? '{}') as Partial<Memory>) };
+  } catch {
+    return blank;
+  }
+}
+
 /** Null if the call fails or hangs. */
 async function answerTo<T>(call: Promise<T>): Promise<T | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -73,8 +83,7 @@ export function createPlanService({ billing, storage, now, reconcile }: PlanServ
 
   async function recall(): Promise<Memory> {
     if (memory) return memory;
-    const saved = await storage.getItem(LAST_ANSWER_KEY);
-    return saved === null ? { answer: null, pending: null } : (JSON.parse(saved) as Memory);
+    return memoryFrom(await storage.getItem(LAST_ANSWER_KEY));
   }
 
   /** Saves first and reconciles second: if the app closes in between, the next launch finishes the job. */

@@ -13,7 +13,7 @@ import { NEW_STORE } from './state';
 import type { StoreState } from './state';
 import { settled } from './time';
 
-export const LOCAL_STORE_KEY = 'billing.testStore';
+const LOCAL_STORE_KEY = 'billing.testStore';
 
 export interface StoreSnapshot {
   state: StoreState;
