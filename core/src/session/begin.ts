@@ -3,7 +3,8 @@ import type { PlannedRoom } from '../planner/overview';
 import type { Day } from '../records/model';
 import type { RunningSession, SessionView } from './model';
 import { isUnfinished } from './progress';
-import type { Work } from './work';
+import { reconcile } from './reconcile';
+import type { FindWork, Work } from './work';
 
 const LONG_ABSENCE_DAYS = 14;
 
@@ -37,7 +38,9 @@ export function beginSession({ id, now, view, work, rooms, lastCleanedOn }: Open
     skippedOffered: false,
     editedIds: [],
     departures: {},
-    scoresBefore: Object.fromEntries(rooms.filter(({ room }) => roomIds.has(room.id)).map(({ room, score }) => [room.id, score])),
+    scoresBefore: Object.fromEntries(
+      rooms.filter(({ room }) => roomIds.has(room.id)).map(({ room, score }) => [room.id, score]),
+    ),
     welcome: longAbsent ? 'returned' : null,
     lastMoment: null,
     overdueMentioned: false,
@@ -46,18 +49,20 @@ export function beginSession({ id, now, view, work, rooms, lastCleanedOn }: Open
 
 /**
  * Starting afresh while a session is paused must not cost the user their place. Ticks on tasks that both
- * hold move to the new one, so that they are neither lost nor counted twice.
+ * hold move to the new one, so that they are neither lost nor counted twice. `findWork` knows the new one's tasks.
  */
 export function handOver(
   paused: RunningSession,
   fresh: RunningSession,
+  findWork: FindWork,
 ): { paused: RunningSession; fresh: RunningSession } {
-  const ticks = Object.entries(paused.ticks);
-  const moves = (taskId: string): boolean => isUnfinished(paused, taskId) && isUnfinished(fresh, taskId);
-  const moving = ticks.filter(([taskId]) => moves(taskId));
-  const inHand = moving.find(([taskId]) => taskId === paused.currentId);
-  return {
-    paused: { ...paused, ticks: Object.fromEntries(ticks.filter(([taskId]) => !moves(taskId))) },
-    fresh: { ...fresh, ticks: Object.fromEntries(moving), currentId: inHand?.[0] ?? fresh.currentId },
-  };
+  // Meanwhile such a task may have lost steps or been done. Any other is left as the paused session knew it.
+  const shared = { ...paused, queue: paused.queue.filter(({ id }) => findWork(id)) };
+  const current = reconcile(shared, findWork);
+  const moving = Object.fromEntries(
+    Object.entries(current.ticks).filter(([id]) => isUnfinished(current, id)),
+  );
+  const staying = Object.fromEntries(Object.entries(paused.ticks).filter(([id]) => !moving[id]));
+  const currentId = paused.currentId && moving[paused.currentId] ? paused.currentId : fresh.currentId;
+  return { paused: { ...paused, ticks: staying }, fresh: { ...fresh, ticks: moving, currentId } };
 }

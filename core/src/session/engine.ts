@@ -27,7 +27,7 @@ export type Move =
 export type Remark =
   | { kind: 'ticked'; taskId: string; cue: Cue | null }
   | { kind: 'tickedAgain' | 'unticked'; taskId: string }
-  | { kind: 'done'; name: string; cue: Cue | null }
+  | { kind: 'done'; cue: Cue | null }
   | { kind: 'undone' | 'skipped' };
 
 export interface Outcome {
@@ -84,7 +84,7 @@ export function play(before: RunningSession, lineTurns: LineTurns, move: Move, n
       return withLine(momentOfTick(session, move.work, move.stepId), remark);
     }
     case 'done': {
-      const remark = { kind: 'done', name: move.work.planned.task.name, cue: null } as const;
+      const remark = { kind: 'done', cue: null } as const;
       return onScreen === null ? plainly(remark) : withLine('taskDone', remark);
     }
     case 'undo':

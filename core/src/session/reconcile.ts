@@ -51,7 +51,10 @@ export function withUndoneReopened(
   const standing = new Set(recorded?.tasks.map(({ completionId }) => completionId));
   return session.done
     .filter(({ completionId }) => !standing.has(completionId))
-    .reduce((next, { taskId }) => ({ ...reopenTask(next, taskId), currentId: next.currentId ?? taskId }), session);
+    .reduce(
+      (next, { taskId }) => ({ ...reopenTask(next, taskId), currentId: next.currentId ?? taskId }),
+      session,
+    );
 }
 
 /** Brings the unfinished tasks up to date with the board. Returns the session itself if none has changed. */

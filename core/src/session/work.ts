@@ -26,7 +26,12 @@ export function workOf(planned: PlannedTask, ownSteps: readonly Pick<Step, 'id' 
     ...ownSteps.map(({ id, text }) => ({ id, text, group: 'own' as const })),
     ...after.map(({ id, key }) => ({ id, key, group: 'after' as const })),
   ];
-  const asQueued = { id: task.id, name: task.name, fingerprint: fingerprintOf(task, steps), lastDoneOn: lastDone?.day ?? null };
+  const asQueued = {
+    id: task.id,
+    name: task.name,
+    fingerprint: fingerprintOf(task, steps),
+    lastDoneOn: lastDone?.day ?? null,
+  };
   return { planned, steps, asQueued };
 }
 
@@ -37,4 +42,3 @@ function fingerprintOf({ name, minutes }: Task, steps: readonly WorkStep[]): num
   for (let at = 0; at < shown.length; at++) hash = (Math.imul(hash, 31) + shown.charCodeAt(at)) | 0;
   return hash;
 }
-

@@ -24,6 +24,7 @@ export const loadWriteRules = (): Promise<typeof import('./commit')> => import('
 export class Board {
   readonly store: StoreApi<BoardState>;
   readonly now: () => Date;
+  readonly newId: () => string;
   private readonly reader: Reader;
   private queue: Promise<unknown> = Promise.resolve();
 
@@ -33,6 +34,7 @@ export class Board {
   ) {
     this.store = createStore(() => state);
     this.now = device.now;
+    this.newId = device.newId;
     this.reader = new Reader(device.sql);
   }
 

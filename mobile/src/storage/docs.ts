@@ -1,11 +1,14 @@
 import type { PlanStanding } from '@hcs/core/plan/access';
 import type { ActiveVacation, DayRange, Household } from '@hcs/core/records/model';
+import { NO_SESSION_YET } from '@hcs/core/session/model';
+import type { SessionDocument } from '@hcs/core/session/model';
 
 /** Small values that stay on the device but must change in the same transaction as records. */
 export interface Docs {
   /** The anonymous install id. */
   memberId: string;
   onboarded: boolean;
+  session: SessionDocument;
   plan: PlanStanding;
   vacation: ActiveVacation | null;
   /** The user's own finished vacations, which the streak steps over. */
@@ -17,6 +20,7 @@ export function freshDocs(memberId: string): Docs {
   return {
     memberId,
     onboarded: false,
+    session: NO_SESSION_YET,
     plan: { plus: false, keptRoomIds: [] },
     vacation: null,
     pastVacations: [],

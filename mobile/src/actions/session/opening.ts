@@ -1,0 +1,58 @@
+import { LIMITS } from '@hcs/core/records/limits';
+import { beginSession, handOver } from '@hcs/core/session/begin';
+import { inWorkingOrder } from '@hcs/core/session/choosing';
+import { resumedAt } from '@hcs/core/session/clock';
+import type { SessionView } from '@hcs/core/session/model';
+import { reconcile } from '@hcs/core/session/reconcile';
+import type { PlannedTask } from '@hcs/core/planner/overview';
+import type { Board } from '../../storage/board';
+import type { BoardState } from '../../storage/state';
+import { tidyPaused } from './paused';
+import { SessionRunner } from './runner';
+import { EMPTY_SHELF, stockShelf } from './workShelf';
+import { recordWrite } from './writes';
+
+/** Those of the tasks that still exist and are not read-only, in the order in which a session takes them. */
+export function lineUp(
+  { overview }: Pick<BoardState, 'overview'>,
+  taskIds: readonly string[],
+): PlannedTask[] {
+  const present = [...new Set(taskIds)].flatMap((id) => overview.tasks.get(id) ?? []);
+  return inWorkingOrder(present.filter(({ readOnly }) => !readOnly)).slice(0, LIMITS.tasksPerSession);
+}
+
+/** Ends any paused session and begins another. Null if none of the tasks can be started any more. */
+export async function startSession(
+  board: Board,
+  taskIds: readonly string[],
+  view: SessionView,
+): Promise<SessionRunner | null> {
+  const paused = await tidyPaused(board);
+  const shelf = await stockShelf(
+    board,
+    lineUp(board.state, taskIds).map(({ task }) => task),
+    EMPTY_SHELF,
+  );
+  if (shelf.work.size === 0) return null;
+
+  const fresh = beginSession({
+    id: board.newId(),
+    now: board.now(),
+    view,
+    work: [...shelf.work.values()],
+    rooms: board.state.overview.rooms,
+    lastCleanedOn: board.state.cleanedOn.at(-1) ?? null,
+  });
+  if (!paused) return new SessionRunner(board, fresh, shelf);
+  const both = handOver(paused, fresh, (taskId) => shelf.work.get(taskId));
+  return new SessionRunner(board, both.fresh, shelf, [recordWrite(both.paused)]);
+}
+
+/** Null if no session is waiting. */
+export async function resumeSession(board: Board): Promise<SessionRunner | null> {
+  const paused = await tidyPaused(board);
+  if (!paused) return null;
+  const shelf = await stockShelf(board, paused.queue, EMPTY_SHELF);
+  const current = reconcile(paused, (taskId) => shelf.work.get(taskId));
+  return new SessionRunner(board, resumedAt(current, board.now()), shelf);
+}
