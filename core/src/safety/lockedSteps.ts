@@ -55,3 +55,10 @@ export function lockedStepsOf(task: Pick<Task, 'id' | 'hazards'>): LockedSteps {
       }));
   return { before: inOrder(STEPS_BEFORE), after: inOrder(STEPS_AFTER) };
 }
+
+/** The steps that would be new on a task with the `present` hazards, in the order in which they are done. */
+export function stepsAddedBy(hazard: HazardKey, present: readonly string[]): StepKey[] {
+  const before = neededSteps(hazardKeysOf(present));
+  const after = neededSteps(hazardKeysOf([...present, hazard]));
+  return [...STEPS_BEFORE, ...STEPS_AFTER].filter((key) => after.has(key) && !before.has(key));
+}
