@@ -11,6 +11,8 @@ export interface PlanStanding {
 
 /** What the plan allows. Screens and the write path both ask this, and neither decides for itself. */
 export interface Access {
+  /** Infinity with Plus. */
+  roomsLeft: number;
   canAddRoom: boolean;
   /** True even at the free limit while the household's owner has Plus. */
   canAddSharedRoom: boolean;
@@ -38,8 +40,10 @@ export function accessFor(
     .sort(oldestFirst)
     .map((room) => room.id);
   const keptFirst = new Set([...keptRoomIds.filter((id) => limited.includes(id)), ...limited]);
-  const canAddRoom = limited.length < LIMITS.freeRooms;
+  const roomsLeft = plus ? Infinity : Math.max(0, LIMITS.freeRooms - limited.length);
+  const canAddRoom = roomsLeft > 0;
   return {
+    roomsLeft,
     canAddRoom,
     canAddSharedRoom: household !== null && (canAddRoom || ownerCovers),
     canStartVacation: plus,

@@ -59,3 +59,12 @@ export function addFromTemplates(board: Board, picks: readonly PickedTemplate[])
     }
   });
 }
+
+/** Takes back a suggestion that was just picked. */
+export function dropTemplate(board: Board, { roomId, template }: PickedTemplate): Promise<void> {
+  return board.write((draft) => {
+    for (const task of draft.board.tasks.values()) {
+      if (task.roomId === roomId && task.templateId === template.id) draft.remove(task);
+    }
+  });
+}

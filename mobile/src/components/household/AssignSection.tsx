@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import type { PlannedTask } from '@hcs/core/planner/overview';
+
+export function AssignSection(_: { planned: PlannedTask }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { size } from '../../theme/metrics';
+import { themedStyles, usePalette } from '../../theme/themed';
+import { Gradient } from '../ui/Gradient';
+
+/** The wash behind every screen, with the content in a centred column. */
+export function Backdrop({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.window}>
+      <Gradient colors={usePalette().backdrop} />
+      <View role="main" style={styles.column}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: palette.backdrop[1] },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+}));

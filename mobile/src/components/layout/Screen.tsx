@@ -1,0 +1,66 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { use } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space } from '../../theme/metrics';
+import { OfflineNotice } from '../household/OfflineNotice';
+import { ToastHost } from '../ui/ToastHost';
+import { Backdrop } from './Backdrop';
+import { tabBarClearance } from './tabBarClearance';
+
+interface Props {
+  /** Stays at the top: a `TopBar`. */
+  header?: ReactNode;
+  /** Stays at the bottom, above the keyboard, the tab bar and the home bar. */
+  footer?: ReactNode;
+  /** False when the child scrolls by itself, as a `ScreenList` does. */
+  scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, scrolls = true, scrollRef, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = inTabs ? tabBarClearance(insets) : insets.bottom;
+
+  return (
+    <Backdrop>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
+          {focused && <OfflineNotice />}
+          {header}
+          {scrolls ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {focused && <ToastHost />}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: size.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+    gap: space.md,
+  },
+  footer: { paddingHorizontal: size.gutter, paddingTop: space.xs, paddingBottom: space.md, gap: space.sm },
+});

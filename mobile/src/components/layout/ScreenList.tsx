@@ -1,0 +1,27 @@
+import type { ReactElement, Ref } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { FlatListProps } from 'react-native';
+import { size, space } from '../../theme/metrics';
+
+/** A virtual list that fills a `Screen`. It draws one screenful first, so its length costs nothing. */
+export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
+  return (
+    <FlatList
+      tabIndex={0}
+      initialNumToRender={9}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: size.gutter, paddingTop: space.xs, paddingBottom: space.md },
+  header: { gap: space.sm, marginBottom: space.sm },
+  footer: { gap: space.md, marginTop: space.xxs },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../context/preferences';
+import { useGoBack } from '../../navigation/useGoBack';
+import { size, space } from '../../theme/metrics';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface Props {
+  /** The screen's heading. Leave it out when the page has a large one. */
+  title?: string;
+  /** A cross in place of the chevron. */
+  closes?: boolean;
+  onLeave?: () => void;
+  /** Goes where the title would. */
+  children?: ReactNode;
+  /** At the far end: usually a plain `Button`. */
+  action?: ReactNode;
+}
+
+export function TopBar({ title, closes, onLeave, children, action }: Props): ReactElement {
+  const t = useT();
+  const goBack = useGoBack();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon={closes ? 'close' : 'chevron-back'}
+        label={t(closes ? 'common.close' : 'common.back')}
+        onPress={onLeave ?? goBack}
+      />
+      <View style={styles.middle}>
+        {title ? (
+          <Text variant="subheading" level={1}>
+            {title}
+          </Text>
+        ) : (
+          children
+        )}
+      </View>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+    paddingTop: space.xs,
+  },
+  middle: { flex: 1 },
+  action: { maxWidth: '50%' },
+});

@@ -1,0 +1,11 @@
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import { size, space } from '../../theme/metrics';
+
+export function tabBarLift(insets: EdgeInsets): number {
+  return Math.max(insets.bottom, space.sm);
+}
+
+/** How much of the bottom of a screen the floating tab bar takes. */
+export function tabBarClearance(insets: EdgeInsets): number {
+  return tabBarLift(insets) + size.tabBar;
+}

@@ -1,0 +1,21 @@
+import { Children } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
+import { space } from '../../theme/metrics';
+
+/** Buttons side by side, or one over the other when large text leaves no room. */
+export function ButtonPair({ children }: { children: ReactNode }): ReactElement {
+  const cramped = useCramped();
+  return (
+    <View style={[styles.pair, !cramped && styles.sideBySide]}>
+      {Children.map(children, (child) => child && <View style={!cramped && styles.half}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { gap: space.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius } from '../../theme/metrics';
+import { themedStyles } from '../../theme/themed';
+import { Icon } from './Icon';
+
+interface Props {
+  checked: boolean;
+  /** Round, for one choice among several. */
+  round?: boolean;
+}
+
+/** The box of a checkbox or the circle of a radio button. The row around it is the control. */
+export function Mark({ checked, round }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.box, round && styles.round, checked && styles.checked]}>
+      {checked && <Icon name="checkmark" size={18} tone="onButton" />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  box: {
+    width: 28,
+    height: 28,
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: palette.controlEdge,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  round: { borderRadius: radius.round },
+  checked: { backgroundColor: palette.accent, borderColor: palette.accent },
+}));

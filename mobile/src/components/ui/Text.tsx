@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import type { TextProps } from 'react-native';
+import { styleScale } from '../../theme/textScale';
+import { themedStyles } from '../../theme/themed';
+import { mostScaleFor, typeStyles } from '../../theme/type';
+import type { TypeVariant } from '../../theme/type';
+import { inksOf } from './tones';
+import type { Tone } from './tones';
+
+interface Props extends TextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+  centred?: boolean;
+  /** Makes it a heading. Each screen has one of level 1. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  level,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const tones = useTones();
+  return (
+    <NativeText
+      role={level && 'heading'}
+      aria-level={level}
+      maxFontSizeMultiplier={mostScaleFor(typeStyles[variant].fontSize / styleScale)}
+      style={[styles[variant], tones[tone], centred && styles.centred, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typeStyles, centred: { textAlign: 'center' } });
+
+const useTones = themedStyles((palette) =>
+  Object.fromEntries(Object.entries(inksOf(palette)).map(([tone, color]) => [tone, { color }])),
+);

@@ -1,0 +1,77 @@
+import { useEffect, useId } from 'react';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useT } from '../../context/preferences';
+import { showToast, useToasts } from '../../context/toasts';
+import { radius, space } from '../../theme/metrics';
+import { themedStyles } from '../../theme/themed';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const SHOWN_FOR_MS = 7000;
+
+/** Shows the toast, floating above whatever follows it. Every screen and sheet has one, since a modal covers the rest. */
+export function ToastHost(): ReactElement | null {
+  const t = useT();
+  const styles = useStyles();
+  const id = useId();
+  const toast = useToasts((state) => (state.hosts.at(-1) === id ? state.toast : null));
+
+  useEffect(() => {
+    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => showToast(null), SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const answer = (): void => {
+    showToast(null);
+    toast.action?.run();
+  };
+  return (
+    <View style={styles.anchor}>
+      <View style={styles.toast}>
+        <Text role="alert" variant="small" style={styles.message}>
+          {toast.message}
+        </Text>
+        <Tap onPress={answer} style={styles.action}>
+          <Text variant="smallStrong" style={styles.actionLabel}>
+            {toast.action?.label ?? t('common.dismiss')}
+          </Text>
+        </Tap>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  anchor: { zIndex: 1 },
+  toast: {
+    position: 'absolute',
+    bottom: space.xs,
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: space.md,
+    borderRadius: radius.row,
+    backgroundColor: palette.toast,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    paddingVertical: space.sm,
+    color: palette.toastText,
+  },
+  action: { justifyContent: 'center', paddingHorizontal: space.md },
+  actionLabel: { color: palette.toastAction },
+}));

@@ -1,0 +1,1 @@
+export { plus } from '../en/plus';

@@ -1,0 +1,79 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { tabBarLift } from '../components/layout/tabBarClearance';
+import { useT } from '../context/preferences';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { NATIVE_DRIVER, radius, size, space } from '../theme/metrics';
+import { themedStyles, usePalette } from '../theme/themed';
+import type { TabName } from './routes';
+import { TabButton } from './TabButton';
+
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const { scheme } = usePalette();
+  const still = useReducedMotion();
+  const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.md;
+  const slot = (width - 2 * space.xxs) / state.routes.length;
+  const [position] = useState(() => new Animated.Value(state.index));
+
+  useEffect(() => {
+    if (still) position.setValue(state.index);
+    else
+      Animated.spring(position, {
+        toValue: state.index,
+        speed: 18,
+        bounciness: 5,
+        useNativeDriver: NATIVE_DRIVER,
+      }).start();
+  }, [position, state.index, still]);
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('tabs.label')}
+      style={[styles.bar, { width, bottom: tabBarLift(insets) }]}
+    >
+      <BlurView tint={scheme} intensity={20} style={StyleSheet.absoluteFill} />
+      <View role="tablist" style={styles.tabs}>
+        <Animated.View
+          style={[
+            styles.capsule,
+            { width: slot, transform: [{ translateX: Animated.multiply(position, slot) }] },
+          ]}
+        />
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            name={name as TabName}
+            active={index === state.index}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    height: size.tabBar,
+    borderRadius: radius.tabBar,
+    boxShadow: `0 6px 20px ${palette.glow}`,
+    overflow: 'hidden',
+  },
+  tabs: { flex: 1, flexDirection: 'row', padding: space.xxs, backgroundColor: palette.tabBar },
+  capsule: {
+    position: 'absolute',
+    top: space.xxs,
+    bottom: space.xxs,
+    left: space.xxs,
+    borderRadius: radius.tabBar - space.xxs,
+    backgroundColor: palette.scheme === 'dark' ? palette.greenPalest : palette.greenTint,
+  },
+}));

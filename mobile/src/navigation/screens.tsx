@@ -1,0 +1,38 @@
+import type { ComponentType, ReactElement } from 'react';
+import { Backdrop } from '../components/layout/Backdrop';
+import { preload, useLoaded } from '../hooks/useLoaded';
+import { editorScreens } from '../screens/Editor/routes';
+import { householdScreens } from '../screens/Household/routes';
+import { plusScreens } from '../screens/Plus/routes';
+import { roomScreens } from '../screens/Rooms/routes';
+import { sessionScreens } from '../screens/Session/routes';
+import type { ScreenEntry } from './routes';
+
+type Load = () => Promise<ComponentType<never>>;
+const loaders: Load[] = [];
+
+/** A screen whose code is not part of the first load. */
+export function onDemand<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+): ComponentType<Props> {
+  loaders.push(load);
+  return function OnDemand(props: Props): ReactElement {
+    const Loaded = useLoaded(load, null);
+    // eslint-disable-next-line react-hooks/static-components -- it is loaded once, not made during render.
+    return Loaded ? <Loaded {...props} /> : <Backdrop />;
+  };
+}
+
+const entries = { ...sessionScreens, ...roomScreens, ...editorScreens, ...plusScreens, ...householdScreens };
+
+// Each table has checked its own screens against their params, which a list of them all cannot express.
+export const stackedScreens = (Object.entries(entries) as [keyof typeof entries, ScreenEntry<object>][]).map(
+  ([name, { path, modal, load }]) => ({ name, path, modal, component: onDemand(load) }),
+);
+
+export async function preloadScreens(pause: () => Promise<unknown>): Promise<void> {
+  for (const load of loaders) {
+    await preload(load, null);
+    await pause();
+  }
+}

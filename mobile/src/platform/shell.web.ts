@@ -1,0 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import { fontFiles } from '../theme/type';
+import type * as Phone from './shell';
+
+/** The browser swaps fonts in as they arrive, so nothing waits for them. */
+export const prepareShell: typeof Phone.prepareShell = () => {
+  loadAsync({ ...fontFiles, ...Ionicons.font }).catch(console.warn);
+  return Promise.resolve();
+};
+
+export const showApp: typeof Phone.showApp = (language) => {
+  document.documentElement.lang = language;
+};
+
+/** From the start, in case it was this address that failed. */
+export const restartApp: typeof Phone.restartApp = () => window.location.assign('/');
+
+export const keepForOffline: typeof Phone.keepForOffline = async () => {
+  await navigator.serviceWorker.register('/sw.js');
+};

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function AssignmentsScreen(): ReactElement | null {
+  return null;
+}

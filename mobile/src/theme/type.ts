@@ -1,0 +1,37 @@
+import regular from '@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf';
+import semibold from '@expo-google-fonts/lexend/600SemiBold/Lexend_600SemiBold.ttf';
+import bold from '@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf';
+import { styleScale } from './textScale';
+
+export const fontFiles = { 'Lexend-Regular': regular, 'Lexend-SemiBold': semibold, 'Lexend-Bold': bold };
+
+export interface TypeStyle {
+  fontFamily: keyof typeof fontFiles;
+  fontSize: number;
+  lineHeight: number;
+}
+
+/** Large text grows less than body text, as it does on the phones themselves, so that a title's word still fits a line. */
+export function mostScaleFor(fontSize: number): number | undefined {
+  return fontSize >= 28 ? 1.3 : fontSize >= 22 ? 1.6 : undefined;
+}
+
+function face(fontFamily: TypeStyle['fontFamily'], fontSize: number, lineHeight: number): TypeStyle {
+  const scale = Math.min(styleScale, mostScaleFor(fontSize) ?? Infinity);
+  return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
+
+export const typeStyles = {
+  display: face('Lexend-Bold', 34, 42),
+  title: face('Lexend-Bold', 28, 35),
+  heading: face('Lexend-Bold', 22, 28),
+  subheading: face('Lexend-Bold', 18, 24),
+  body: face('Lexend-Regular', 16, 22),
+  bodyStrong: face('Lexend-SemiBold', 16, 22),
+  small: face('Lexend-Regular', 14, 20),
+  smallStrong: face('Lexend-SemiBold', 14, 20),
+  caption: face('Lexend-Regular', 12, 17),
+  captionStrong: face('Lexend-SemiBold', 12, 17),
+};
+
+export type TypeVariant = keyof typeof typeStyles;
