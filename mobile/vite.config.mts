@@ -5,11 +5,7 @@ import type { Plugin } from 'vite';
 // Metro builds the phone bundles. The web build uses Vite, because Metro loads whatever two on-demand screens
 // share with the first screen, and drops no unused code.
 
-const extensions = ['.mjs', '.js', '.ts', '.tsx', '.json'].flatMap((extension) => [
-  `.web${extension}`,
-  extension,
-]);
-extensions.sort((a, b) => Number(b.startsWith('.web')) - Number(a.startsWith('.web')));
+const extensions = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 /** expo-sqlite names its worker in a form that only Metro follows. */
 const sqliteWorker: Plugin = {
@@ -54,6 +50,12 @@ export default defineConfig({
     assetsInlineLimit: 0,
     reportCompressedSize: false,
     chunkSizeWarningLimit: 1200,
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      shimMissingExports: true,
+      // React Native packages ship server directives and re-export types as values; neither matters here.
+      onLog: (level, log, report) =>
+        /MODULE_LEVEL_DIRECTIVE|SHIMMED_EXPORT|EVAL/.test(log.code ?? '') || report(level, log),
+    },
   },
 });

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { noonOf, plusDays } from '@hcs/core/planner/days';
 import Database from 'better-sqlite3';
+import { putCompletion } from '../src/actions/completions';
 import { putNewTask } from '../src/actions/newTasks';
 import type { NewTask } from '../src/actions/newTasks';
 import { addRooms } from '../src/actions/rooms';
@@ -72,6 +74,21 @@ export class TestDevice {
 
   addTask(roomId: string, fields: Partial<NewTask> = {}) {
     return this.board.write((draft) => putNewTask(draft, { ...PLAIN_TASK, roomId, ...fields }));
+  }
+
+  /** A past session of five minutes in which one task was done. Returns the completion's id. */
+  cleanedDaysAgo(taskId: string, daysAgo: number) {
+    return this.board.write((draft) => {
+      const { task, room } = this.planned(taskId);
+      const id = draft.newId();
+      const day = plusDays(draft.today, -daysAgo);
+      const completionId = putCompletion(draft, taskId, day, id);
+      const startedAt = noonOf(day).toISOString();
+      const tasks = [{ taskId, completionId, name: task.name, roomName: room.name, stepsTicked: 3 }];
+      const times = { day, startedAt, endedAt: startedAt, activeSeconds: 300 };
+      draft.put({ type: 'session', id, memberId: draft.me, ...times, stepsTicked: 3, tasks });
+      return completionId;
+    });
   }
 
   setPlus(plus: boolean) {

@@ -8,8 +8,8 @@ import { roomScreens } from '../screens/Rooms/routes';
 import { sessionScreens } from '../screens/Session/routes';
 import type { ScreenEntry } from './routes';
 
-type Load = () => Promise<ComponentType<never>>;
-const loaders: Load[] = [];
+
+const loaders: (() => Promise<unknown>)[] = [];
 
 /** A screen whose code is not part of the first load. */
 export function onDemand<Props extends object>(

@@ -1,4 +1,5 @@
 import type { PlanStanding } from '@hcs/core/plan/access';
+import type { PlanNotice } from '@hcs/core/plan/notice';
 import type { ActiveVacation, DayRange, Household } from '@hcs/core/records/model';
 import { NO_SESSION_YET } from '@hcs/core/session/model';
 import type { SessionDocument } from '@hcs/core/session/model';
@@ -10,6 +11,7 @@ export interface Docs {
   onboarded: boolean;
   session: SessionDocument;
   plan: PlanStanding;
+  planNotice: PlanNotice | null;
   vacation: ActiveVacation | null;
   /** The user's own finished vacations, which the streak steps over. */
   pastVacations: readonly DayRange[];
@@ -22,6 +24,7 @@ export function freshDocs(memberId: string): Docs {
     onboarded: false,
     session: NO_SESSION_YET,
     plan: { plus: false, keptRoomIds: [] },
+    planNotice: null,
     vacation: null,
     pastVacations: [],
     household: null,
