@@ -1,8 +1,4 @@
-const typescript = {
-  babelrc: false,
-  configFile: false,
-  presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
-};
+const typescript = require('./scripts/babelForNode.cjs');
 
 /** Rules, storage, sync and the server: plain TypeScript under Node. */
 const node = {

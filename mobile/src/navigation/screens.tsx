@@ -8,7 +8,6 @@ import { roomScreens } from '../screens/Rooms/routes';
 import { sessionScreens } from '../screens/Session/routes';
 import type { ScreenEntry } from './routes';
 
-
 const loaders: (() => Promise<unknown>)[] = [];
 
 /** A screen whose code is not part of the first load. */

@@ -11,7 +11,7 @@ export interface Docs {
   onboarded: boolean;
   session: SessionDocument;
   plan: PlanStanding;
-  planNotice: PlanNotice | null;
+  planNotice?: PlanNotice | null;
   vacation: ActiveVacation | null;
   /** The user's own finished vacations, which the streak steps over. */
   pastVacations: readonly DayRange[];
@@ -24,7 +24,6 @@ export function freshDocs(memberId: string): Docs {
     onboarded: false,
     session: NO_SESSION_YET,
     plan: { plus: false, keptRoomIds: [] },
-    planNotice: null,
     vacation: null,
     pastVacations: [],
     household: null,
