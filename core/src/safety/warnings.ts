@@ -17,12 +17,9 @@ export interface Clash {
   foeTasks: RiskyTask[];
 }
 
-export interface Warning {
-  key: string;
-  kind: 'clash' | 'hazard';
-  title: string;
-  body: string;
-}
+export type Warning = { title: string; body: string } & (
+  { kind: 'clash'; key: string } | { kind: 'hazard'; key: HazardKey }
+);
 
 function involving(tasks: readonly RiskyTask[], hazard: HazardId): RiskyTask[] {
   return tasks.filter((task) => task.hazards.includes(hazard));

@@ -1,1 +1,106 @@
-export { safety } from '../en/safety';
+import type { safety as english } from '../en/safety';
+import type { Translation } from '../types';
+
+export const safety: Translation<typeof english> = {
+  safety: {
+    before: 'Sicherheit zuerst',
+    own: 'Deine Schritte',
+    after: 'Sicher abschließen',
+    noSteps: 'Noch keine Schritte. Bearbeite die Aufgabe, um welche hinzuzufügen.',
+    lockedStep: 'Gesperrter Sicherheitsschritt: %{words}',
+    why: 'Warum?',
+    whyTitle: 'Warum das wichtig ist',
+    whyLocked:
+      'Sicherheitsschritte sind gesperrt, damit alle sie sehen, die diese Aufgabe erledigen. Es sind allgemeine Hinweise: Etikett und Anleitung gehen vor.',
+  },
+  reminder: {
+    title: 'Bevor du anfängst',
+    air: {
+      title: 'Frische Luft reinlassen',
+      line: 'Öffne ein Fenster oder schalte die Lüftung ein.',
+    },
+    mixing: {
+      title: 'Putzmittel nie mischen',
+      line: 'Immer nur ein Mittel.',
+    },
+    children: {
+      title: 'Kinder und Tiere fernhalten',
+      line: 'Von Mitteln, Eimern und Fenstern.',
+    },
+    electricity: {
+      title: 'Vorsicht mit Strom',
+      line: 'Erst Stecker ziehen. Stecker trocken halten.',
+    },
+    particular: 'Für die heutigen Aufgaben',
+    disclaimer:
+      'Das sind allgemeine Hinweise. Du bleibst dafür verantwortlich, die Anleitungen deiner Geräte und Mittel zu befolgen.',
+    confirm: 'Verstanden',
+  },
+  hazards: {
+    title: 'Diese Aufgabe umfasst',
+    hint: 'Chlor, Leiter, Elektrogerät? Füg es hinzu, und die passenden Sicherheitsschritte kommen mit.',
+    staysOnceSaved: 'Nach dem Speichern bleiben diese Sicherheitsschritte fest in der Aufgabe.',
+    add: 'Hinzufügen',
+    addHazard: 'Gefahr hinzufügen',
+    locked: '%{name}, gesperrt',
+    remove: '%{name} entfernen',
+    suggested: 'Passende Sicherheitsschritte',
+    dismiss: 'Vorschläge ausblenden',
+    pickTitle: 'Was ist dabei?',
+    likely: 'Wahrscheinlich',
+    others: 'Weitere',
+    brings: {
+      one: '%{count} Sicherheitsschritt',
+      other: '%{count} Sicherheitsschritte',
+    },
+    confirm: 'Hinzufügen',
+  },
+  editor: {
+    newTitle: 'Neue Aufgabe',
+    editTitle: 'Aufgabe ändern',
+    name: 'Name',
+    nameExample: 'Was ist zu tun?',
+    minutes: 'Minuten',
+    energy: 'Energie',
+    energyLevels: {
+      low: 'Wenig',
+      medium: 'Mittel',
+      high: 'Viel',
+    },
+    frequency: 'Häufigkeit',
+    every: 'Wiederholen alle',
+    unit: 'Einheit',
+    units: {
+      days: 'Tage',
+      weeks: 'Wochen',
+    },
+    intervalLapsed: 'Gilt wieder mit Plus. Bis dahin: %{frequency}.',
+    step: 'Schritt %{number}',
+    stepExample: 'Schritt beschreiben',
+    stepOptions: 'Optionen für Schritt %{number}',
+    addStep: 'Schritt hinzufügen',
+    stepsFull: 'Eine Aufgabe hat höchstens %{most} Schritte.',
+    moveUp: 'Nach oben',
+    moveDown: 'Nach unten',
+    deleteTask: 'Aufgabe löschen',
+    deleteTitle: '„%{name}“ löschen?',
+    deleteMessage: 'Schritte und Zeitplan werden mitgelöscht. Frühere Putzrunden bleiben im Verlauf.',
+    discardTitle: 'Änderungen verwerfen?',
+    discardMessage: 'Sie sind noch nicht gespeichert.',
+    keepEditing: 'Weiter ändern',
+    discard: 'Verwerfen',
+  },
+  resetSteps: {
+    action: 'Schritte zurücksetzen',
+    title: 'Schritte zurücksetzen?',
+    toTemplate: 'Die Aufgabe bekommt sofort ihre ursprünglichen Schritte zurück.',
+    toFirstSaved: 'Die Aufgabe bekommt sofort die Schritte zurück, mit denen sie angelegt wurde.',
+    going: 'Fällt weg',
+    returning: 'Kommt zurück',
+    orderOnly: 'Nur die Reihenfolge ändert sich.',
+    nothing: 'Die Schritte stimmen schon überein.',
+    lockedStay: 'Gesperrte Sicherheitsschritte bleiben, wie sie sind.',
+    needsUpdate:
+      'Diese Aufgabe stammt aus einer neueren Version. Aktualisiere die App, um ihre ursprünglichen Schritte zurückzuholen.',
+  },
+};

@@ -1,1 +1,106 @@
-export { safety } from '../en/safety';
+import type { safety as english } from '../en/safety';
+import type { Translation } from '../types';
+
+export const safety: Translation<typeof english> = {
+  safety: {
+    before: 'Önce güvenlik',
+    own: 'Senin adımların',
+    after: 'Güvenle bitir',
+    noSteps: 'Henüz adım yok. Eklemek için görevi düzenle.',
+    lockedStep: 'Kilitli güvenlik adımı: %{words}',
+    why: 'Neden?',
+    whyTitle: 'Bu neden önemli',
+    whyLocked:
+      'Güvenlik adımları, görevi kim yaparsa yapsın görünsün diye kilitlidir. Bunlar genel önerilerdir: etiket ya da kılavuz önce gelir.',
+  },
+  reminder: {
+    title: 'Başlamadan önce',
+    air: {
+      title: 'Ortamı havalandır',
+      line: 'Bir pencere aç ya da fanı çalıştır.',
+    },
+    mixing: {
+      title: 'Temizlik ürünlerini asla karıştırma',
+      line: 'Aynı anda tek ürün.',
+    },
+    children: {
+      title: 'Çocukları ve hayvanları uzak tut',
+      line: 'Ürünlerden, kovalardan ve pencerelerden.',
+    },
+    electricity: {
+      title: 'Elektriğe dikkat et',
+      line: 'Önce fişi çek. Fişleri kuru tut.',
+    },
+    particular: 'Bugünkü görevler için',
+    disclaimer:
+      'Bunlar genel önerilerdir. Kendi cihaz ve ürünlerinin talimatlarına uymak senin sorumluluğundadır.',
+    confirm: 'Anladım',
+  },
+  hazards: {
+    title: 'Bu görevde şunlar var',
+    hint: 'Çamaşır suyu, merdiven, elektrikli cihaz? Ekle, güvenlik adımları da gelsin.',
+    staysOnceSaved: 'Kaydettiğinde bu güvenlik adımları görevde kalıcı olur.',
+    add: 'Ekle',
+    addHazard: 'Tehlike ekle',
+    locked: '%{name}, kilitli',
+    remove: 'Kaldır: %{name}',
+    suggested: 'Önerilen güvenlik adımları',
+    dismiss: 'Önerileri gizle',
+    pickTitle: 'Bu görevde ne var?',
+    likely: 'Olası',
+    others: 'Diğerleri',
+    brings: {
+      one: '%{count} güvenlik adımı',
+      other: '%{count} güvenlik adımı',
+    },
+    confirm: 'Göreve ekle',
+  },
+  editor: {
+    newTitle: 'Yeni görev',
+    editTitle: 'Görevi düzenle',
+    name: 'Ad',
+    nameExample: 'Ne yapılacak?',
+    minutes: 'Dakika',
+    energy: 'Enerji',
+    energyLevels: {
+      low: 'Düşük',
+      medium: 'Orta',
+      high: 'Yüksek',
+    },
+    frequency: 'Sıklık',
+    every: 'Tekrar aralığı',
+    unit: 'Birim',
+    units: {
+      days: 'Gün',
+      weeks: 'Hafta',
+    },
+    intervalLapsed: 'Plus geri geldiğinde geçerli olacak. O zamana kadar: %{frequency}.',
+    step: 'Adım %{number}',
+    stepExample: 'Adımı yaz',
+    stepOptions: 'Adım %{number} için seçenekler',
+    addStep: 'Adım ekle',
+    stepsFull: 'Bir görevde en fazla %{most} adım olabilir.',
+    moveUp: 'Yukarı taşı',
+    moveDown: 'Aşağı taşı',
+    deleteTask: 'Görevi sil',
+    deleteTitle: '“%{name}” silinsin mi?',
+    deleteMessage: 'Adımları ve takvimi de silinir. Eski seanslar geçmişte kalır.',
+    discardTitle: 'Değişiklikler silinsin mi?',
+    discardMessage: 'Henüz kaydedilmediler.',
+    keepEditing: 'Devam et',
+    discard: 'Kaydetme',
+  },
+  resetSteps: {
+    action: 'Adımları sıfırla',
+    title: 'Adımlar sıfırlansın mı?',
+    toTemplate: 'Görev hemen özgün adımlarına döner.',
+    toFirstSaved: 'Görev hemen ilk kaydedildiği adımlara döner.',
+    going: 'Kaldırılacak',
+    returning: 'Geri gelecek',
+    orderOnly: 'Yalnızca sıra değişecek.',
+    nothing: 'Adımlar zaten aynı.',
+    lockedStay: 'Kilitli güvenlik adımları olduğu gibi kalır.',
+    needsUpdate:
+      'Bu görev daha yeni bir sürümden geliyor. Özgün adımlarını geri almak için uygulamayı güncelle.',
+  },
+};

@@ -8,6 +8,12 @@ export const editorScreens: ScreenTable<EditorRoutes> = {
   TaskEditor: {
     path: 'rooms/:roomId/edit/:taskId?',
     modal: true,
-    load: async () => (await import('./TaskEditorScreen')).TaskEditorScreen,
+    load: async () => {
+      const [{ TaskEditorScreen }] = await Promise.all([
+        import('./TaskEditorScreen'),
+        import('../../components/safety/useSafetyText').then(({ preloadSafetyText }) => preloadSafetyText()),
+      ]);
+      return TaskEditorScreen;
+    },
   },
 };

@@ -1,0 +1,58 @@
+import { useLayoutEffect } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { Grip } from './Grip';
+import { StepRow } from './StepRow';
+
+interface Props {
+  ids: string[];
+  /** The form, which scrolls when a step is held near its edge. */
+  scrollRef: RefObject<ScrollView | null>;
+  onMove: (id: string, to: number) => void;
+}
+
+function renderStep({ item }: { item: string }): ReactElement {
+  return (
+    <StepRow
+      id={item}
+      handle={
+        <Sortable.Handle>
+          <Grip testID="drag-handle" />
+        </Sortable.Handle>
+      }
+    />
+  );
+}
+
+/** Holds the user's steps alone, and a row cannot be dragged past its edge, so nothing can pass a locked step. */
+export function DraggableSteps({ ids, scrollRef, onMove }: Props): ReactElement {
+  const duration = useReducedMotion() ? 0 : 150;
+  const scrollable = useAnimatedRef<ScrollView>();
+  // The form is on the screen before this module loads, so it is handed over and not attached as a prop.
+  useLayoutEffect(() => void scrollable(scrollRef.current), [scrollable, scrollRef]);
+
+  return (
+    <Sortable.Grid
+      data={ids}
+      renderItem={renderStep}
+      customHandle
+      overDrag="none"
+      scrollableRef={scrollable}
+      autoScrollMaxOverscroll={0}
+      dragActivationDelay={0}
+      dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
+      enableActiveItemSnap={false}
+      activeItemScale={1}
+      inactiveItemOpacity={0.6}
+      activationAnimationDuration={duration}
+      dropAnimationDuration={duration}
+      itemsLayoutTransitionMode="reorder"
+      itemEntering={null}
+      itemExiting={null}
+      onDragEnd={({ key, toIndex }) => onMove(key, toIndex)}
+    />
+  );
+}

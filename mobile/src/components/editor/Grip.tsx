@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
+import { size } from '../../theme/metrics';
+import { Icon } from '../ui/Icon';
+
+/** What a step is dragged by. Screen readers and keyboards use Move up and Move down in the step's menu. */
+export function Grip({ testID }: { testID?: string }): ReactElement {
+  return (
+    <View testID={testID} style={[styles.grip, Platform.OS === 'web' && GRABBABLE]}>
+      <Icon name="reorder-two-outline" size={22} tone="second" />
+    </View>
+  );
+}
+
+// Without it a browser would scroll the page under a finger that is on the grip.
+const GRABBABLE = { touchAction: 'none', cursor: 'grab' } as object as ViewStyle;
+
+const styles = StyleSheet.create({
+  grip: { width: size.target, height: size.row - 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,87 @@
+import { moveStep } from '@hcs/core/editor/form';
+import { LIMITS } from '@hcs/core/records/limits';
+import { useDeferredValue, useState } from 'react';
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native';
+import { useT } from '../../context/preferences';
+import { useLoaded } from '../../hooks/useLoaded';
+import { size, space } from '../../theme/metrics';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Section } from '../ui/Section';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { Grip } from './Grip';
+import { StepListContext } from './StepListContext';
+import { StepMenu } from './StepMenu';
+import { StepRow } from './StepRow';
+import type { TaskFormState } from './useTaskForm';
+
+const loadDragging = (): Promise<typeof import('./DraggableSteps')> => import('./DraggableSteps');
+
+interface Props {
+  state: TaskFormState;
+  scrollRef: RefObject<ScrollView | null>;
+}
+
+export function OwnSteps({ state, scrollRef }: Props): ReactElement {
+  const t = useT();
+  // The editor's first frame never waits for dragging, to load or to mount.
+  const dragging = useDeferredValue(useLoaded(loadDragging, null) ?? null, null);
+  const [added, setAdded] = useState(0);
+  const [menuFor, setMenuFor] = useState<string | null>(null);
+  const { steps } = state.form;
+  const full = steps.length >= LIMITS.stepsPerTask;
+
+  const addStep = (): void => {
+    if (full) return;
+    state.change({ steps: [...steps, { id: `new-${added + 1}`, text: '' }] });
+    setAdded(added + 1);
+  };
+
+  return (
+    <Section title={t('safety.own')}>
+      <Card role="group" aria-label={t('safety.own')}>
+        <StepListContext value={{ state, newestId: `new-${added}`, addStep, openMenu: setMenuFor }}>
+          {dragging && steps.length > 0 ? (
+            <dragging.DraggableSteps
+              ids={steps.map(({ id }) => id)}
+              scrollRef={scrollRef}
+              onMove={(id, to) => state.change({ steps: moveStep(steps, id, to) })}
+            />
+          ) : (
+            steps.map(({ id }) => <StepRow key={id} id={id} handle={<Grip />} waiting />)
+          )}
+          <Tap disabled={full || !dragging} onPress={addStep} style={styles.add}>
+            <View style={styles.plus}>
+              <Icon name="add-circle-outline" size={22} tone="green" />
+            </View>
+            <Text variant="bodyStrong" tone="green" style={styles.label}>
+              {t('editor.addStep')}
+            </Text>
+          </Tap>
+        </StepListContext>
+      </Card>
+      {full && (
+        <Text variant="small" tone="second">
+          {t('editor.stepsFull', { most: LIMITS.stepsPerTask })}
+        </Text>
+      )}
+      {menuFor && (
+        <StepMenu
+          steps={steps}
+          id={menuFor}
+          onChange={(changed) => state.change({ steps: changed })}
+          onClose={() => setMenuFor(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { minHeight: size.row, flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  plus: { width: size.target, alignItems: 'center' },
+  label: { flex: 1 },
+});
