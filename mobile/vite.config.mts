@@ -37,7 +37,14 @@ const worklets: Plugin = {
 export default defineConfig({
   plugins: [sqliteWorker, worklets],
   worker: { plugins: () => [sqliteWorker] },
-  resolve: { extensions, alias: { 'react-native': 'react-native-web' } },
+  resolve: {
+    extensions,
+    alias: {
+      'react-native': 'react-native-web',
+      // Paper names a 1.3 MB icon font that none of the components we use ever draws.
+      '@expo/vector-icons/MaterialCommunityIcons': '@expo/vector-icons/Ionicons',
+    },
+  },
   define: {
     __DEV__: 'false',
     global: 'globalThis',

@@ -1,5 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
+import { useWording } from '../context/preferences';
+import { showToast } from '../context/toasts';
 import { fontFiles } from '../theme/type';
 import type * as Phone from './shell';
 
@@ -17,5 +19,16 @@ export const showApp: typeof Phone.showApp = (language) => {
 export const restartApp: typeof Phone.restartApp = () => window.location.assign('/');
 
 export const keepForOffline: typeof Phone.keepForOffline = async () => {
-  await navigator.serviceWorker.register('/sw.js');
+  const { serviceWorker } = navigator;
+  // The page goes on with the code it has, so that an update never interrupts a form or a session.
+  if (serviceWorker.controller) {
+    serviceWorker.addEventListener('controllerchange', () => {
+      const { t } = useWording.getState();
+      showToast({
+        message: t('common.updated'),
+        action: { label: t('common.reload'), run: () => location.reload() },
+      });
+    });
+  }
+  await serviceWorker.register('/sw.js');
 };

@@ -8,7 +8,7 @@ import { size, space } from '../../theme/metrics';
 import { OfflineNotice } from '../household/OfflineNotice';
 import { ToastHost } from '../ui/ToastHost';
 import { Backdrop } from './Backdrop';
-import { tabBarClearance } from './tabBarClearance';
+import { tabBarClearance, UnderBarsContext } from './tabBarClearance';
 
 interface Props {
   /** Stays at the top: a `TopBar`. */
@@ -25,12 +25,14 @@ export function Screen({ header, footer, scrolls = true, scrollRef, children }: 
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = inTabs ? tabBarClearance(insets) : insets.bottom;
+  const clearance = inTabs ? tabBarClearance(insets) : insets.bottom;
+  // With no footer to hold up, the page scrolls on under the tab bar or the home bar.
+  const underBars = footer ? 0 : clearance;
 
   return (
     <Backdrop>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
+        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: clearance - underBars }]}>
           {focused && <OfflineNotice />}
           {header}
           {scrolls ? (
@@ -38,14 +40,14 @@ export function Screen({ header, footer, scrolls = true, scrollRef, children }: 
               ref={scrollRef}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, { paddingBottom: space.xl + underBars }]}
             >
               {children}
             </ScrollView>
           ) : (
-            children
+            <UnderBarsContext value={underBars}>{children}</UnderBarsContext>
           )}
-          {focused && <ToastHost />}
+          {focused && <ToastHost lift={underBars} />}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
@@ -59,7 +61,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     paddingHorizontal: size.gutter,
     paddingTop: space.xs,
-    paddingBottom: space.xl,
     gap: space.md,
   },
   footer: { paddingHorizontal: size.gutter, paddingTop: space.xs, paddingBottom: space.md, gap: space.sm },

@@ -1,7 +1,9 @@
+import { use } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { FlatListProps } from 'react-native';
 import { size, space } from '../../theme/metrics';
+import { UnderBarsContext } from './tabBarClearance';
 
 /** A virtual list that fills a `Screen`. It draws one screenful first, so its length costs nothing. */
 export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
@@ -12,7 +14,7 @@ export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatLi
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: space.md + use(UnderBarsContext) }]}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponentStyle={styles.footer}
       {...props}
@@ -21,7 +23,7 @@ export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatLi
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: size.gutter, paddingTop: space.xs, paddingBottom: space.md },
+  content: { paddingHorizontal: size.gutter, paddingTop: space.xs },
   header: { gap: space.sm, marginBottom: space.sm },
   footer: { gap: space.md, marginTop: space.xxs },
 });

@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme/metrics';
 
@@ -9,3 +10,6 @@ export function tabBarLift(insets: EdgeInsets): number {
 export function tabBarClearance(insets: EdgeInsets): number {
   return tabBarLift(insets) + size.tabBar;
 }
+
+/** How much of the end of a screen's list lies under the bars, and so has to be left empty. */
+export const UnderBarsContext = createContext(0);

@@ -23,7 +23,7 @@ export function RoomActions({ planned: { room, readOnly } }: { planned: PlannedR
     <>
       <Card>
         {!readOnly && (
-          <Row icon="pencil-outline" title={t('rooms.rename')} onPress={() => setSheet('rename')} />
+          <Row icon="create-outline" title={t('rooms.rename')} onPress={() => setSheet('rename')} />
         )}
         <Row
           icon="trash-outline"

@@ -11,7 +11,7 @@ import { Text } from './Text';
 const SHOWN_FOR_MS = 7000;
 
 /** Shows the toast, floating above whatever follows it. Every screen and sheet has one, since a modal covers the rest. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ lift = 0 }: { lift?: number }): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const id = useId();
@@ -36,7 +36,7 @@ export function ToastHost(): ReactElement | null {
   };
   return (
     <View style={styles.anchor}>
-      <View style={styles.toast}>
+      <View style={[styles.toast, { bottom: space.xs + lift }]}>
         <Text role="alert" variant="small" style={styles.message}>
           {toast.message}
         </Text>
@@ -54,7 +54,6 @@ const useStyles = themedStyles((palette) => ({
   anchor: { zIndex: 1 },
   toast: {
     position: 'absolute',
-    bottom: space.xs,
     left: space.md,
     right: space.md,
     flexDirection: 'row',

@@ -31,7 +31,7 @@ export const planner = {
       other: '%{count} longer tasks are hidden by the filter',
     },
     noRooms: { title: 'Add your first room', message: 'Each room keeps its own schedule.' },
-    noTasks: { title: 'No tasks yet', message: 'Pick a few from the suggestions, or write your own.' },
+    noTasks: { title: 'No tasks yet', message: 'Add one and it will appear here with its due date.' },
     caughtUp: {
       title: 'All caught up',
       noTasks: 'Your rooms have no tasks yet.',
@@ -102,7 +102,7 @@ export const planner = {
     eyebrow: 'Your way',
     cleaning: 'Preferences',
     focusMode: 'Focus Mode',
-    focusModeHint: 'One task at a time, step by step',
+    focusModeHint: 'One task at a time',
     language: 'Language',
     deviceLanguage: 'Same as the device',
     data: 'Your data',

@@ -1,1 +1,108 @@
-export { common } from '../en/common';
+import type { common as english } from '../en/common';
+import type { Translation } from '../types';
+
+export const common: Translation<typeof english> = {
+  datePatterns: { long: "EEEE d 'de' MMMM", short: 'EEE d MMM', full: "d 'de' MMMM 'de' yyyy", time: 'p' },
+  common: {
+    appName: 'Household Cleaning Schedule',
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    close: 'Cerrar',
+    dismiss: 'Ocultar',
+    save: 'Guardar',
+    delete: 'Eliminar',
+    undo: 'Deshacer',
+    retry: 'Reintentar',
+    updated: 'Hay una versión nueva.',
+    reload: 'Recargar',
+    loading: 'Cargando',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    minutes: '%{count} min',
+    tasks: { one: '%{count} tarea', other: '%{count} tareas' },
+    steps: { one: '%{count} paso', other: '%{count} pasos' },
+    days: { one: '%{count} día', other: '%{count} días' },
+    streak: { one: 'Racha de %{count} día', other: 'Racha de %{count} días' },
+    score: 'Puntuación: %{score} de 100',
+    readOnly: 'Solo lectura',
+    shared: 'Compartido',
+    you: 'Tú',
+    formerMember: 'Un antiguo miembro',
+  },
+  tabs: {
+    label: 'Principal',
+    withNews: '%{label}, novedades: %{count}',
+    Home: 'Inicio',
+    Rooms: 'Espacios',
+    History: 'Historial',
+    Household: 'Hogar',
+    Settings: 'Ajustes',
+  },
+  roomKinds: {
+    kitchen: 'Cocina',
+    bathroom: 'Baño',
+    bedroom: 'Dormitorio',
+    living: 'Salón',
+    outdoor: 'Exterior',
+    custom: 'Otro',
+  },
+  energy: { low: 'Poca energía', medium: 'Energía media', high: 'Mucha energía' },
+  frequency: {
+    daily: 'Cada día',
+    weekly: 'Cada semana',
+    biweekly: 'Cada dos semanas',
+    monthly: 'Cada mes',
+    seasonal: 'Cada estación',
+    biannual: 'Cada seis meses',
+    custom: 'Personalizado',
+    everyDays: { one: 'Cada día', other: 'Cada %{count} días' },
+    everyWeeks: { one: 'Cada semana', other: 'Cada %{count} semanas' },
+  },
+  fieldProblem: {
+    required: 'Rellena este campo.',
+    tooLong: 'Usa %{most} caracteres como máximo.',
+    notWholeNumber: 'Escribe un número entero de 1 a %{most}.',
+    outOfRange: 'Escribe un número de 1 a %{most}.',
+  },
+  writeFailure: {
+    unknown: 'No se pudo guardar y no ha cambiado nada. Inténtalo de nuevo.',
+    storageFull:
+      'El dispositivo no tiene memoria libre y no ha cambiado nada. Libera algo e inténtalo de nuevo.',
+    invalid: 'No se pudo guardar porque algún dato no es válido.',
+    gone: 'Se ha eliminado, así que el cambio no se guardó.',
+    tooManyTasks: 'En este espacio no caben más tareas.',
+    futureDay: 'Elige hoy o un día anterior.',
+    notYourCompletion: 'Solo quien hizo la tarea puede deshacerla.',
+    lockedStep: 'Los pasos de seguridad están bloqueados y no se pueden cambiar.',
+    hazardDropped: 'Los pasos de seguridad se quedan en la tarea una vez guardada.',
+    templateChanged: 'Una tarea conserva los pasos de los que partió.',
+    parentChanged: 'Eso no se puede mover a otro sitio.',
+    roomLimit: 'El plan gratuito tiene tres espacios. Plus no tiene límite.',
+    readOnlyRoom: 'Este espacio es de solo lectura en el plan gratuito.',
+    customInterval: 'Los intervalos personalizados son parte de Plus.',
+    vacation: 'El Modo vacaciones es parte de Plus.',
+  },
+  trouble: {
+    otherTab: {
+      title: 'Abierta en otra pestaña',
+      message: 'La app funciona en una sola pestaña. Cierra la otra y seguirá aquí.',
+    },
+    insecureAddress: {
+      title: 'Esta dirección no puede guardar tus datos',
+      message:
+        'Los navegadores solo permiten guardar datos en direcciones https y en localhost. Abre la app en una de ellas.',
+    },
+    newerFormat: {
+      title: 'Actualiza la app',
+      message:
+        'Tus datos se guardaron con una versión más nueva. Están intactos y se abrirán cuando actualices.',
+    },
+    cannotOpen: {
+      title: 'No se pudieron abrir tus datos',
+      message:
+        'No se ha borrado nada. Comprueba que el dispositivo tiene memoria libre e inténtalo de nuevo.',
+    },
+    crashed: { title: 'Algo ha fallado', message: 'Todo lo que guardaste sigue aquí.' },
+    missing: { title: 'Esto ya no está', message: 'Se ha eliminado.' },
+  },
+};
