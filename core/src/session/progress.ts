@@ -30,15 +30,27 @@ export function placeOf(session: RunningSession, taskId: string): number {
   return session.queue.findIndex(({ id }) => id === taskId) + 1;
 }
 
+function roundFrom<Item>(items: readonly Item[], index: number): Item[] {
+  return [...items.slice(index), ...items.slice(0, index)];
+}
+
 /** Points the session at the first task that is neither done nor skipped, looking onward from `index` and round. */
 export function pointedFrom(session: RunningSession, index: number): RunningSession {
   const closed = new Set([...session.skippedIds, ...session.done.map(({ taskId }) => taskId)]);
-  const onward = [...session.queue.slice(index), ...session.queue.slice(0, index)];
-  return { ...session, currentId: onward.find(({ id }) => !closed.has(id))?.id ?? null };
+  return {
+    ...session,
+    currentId: roundFrom(session.queue, index).find(({ id }) => !closed.has(id))?.id ?? null,
+  };
 }
 
 /** What Focus Mode shows: a task, the one offer of the skipped tasks, or the ending. */
 export function focusStageOf(session: RunningSession): 'task' | 'offer' | 'over' {
   if (session.currentId !== null) return 'task';
   return session.skippedIds.length > 0 && !session.skippedOffered ? 'offer' : 'over';
+}
+
+/** The first unticked step after the one last ticked, going round, so that a step passed over does not hold the marker. */
+export function nextStepId(steps: readonly { id: string }[], ticked: readonly string[]): string | null {
+  const from = steps.findIndex(({ id }) => id === ticked.at(-1)) + 1;
+  return roundFrom(steps, from).find(({ id }) => !ticked.includes(id))?.id ?? null;
 }

@@ -1,14 +1,17 @@
+import type { PlannedTask } from '@hcs/core/planner/overview';
 import { LIMITS } from '@hcs/core/records/limits';
+import type { Task } from '@hcs/core/records/model';
 import { beginSession, handOver } from '@hcs/core/session/begin';
 import { inWorkingOrder } from '@hcs/core/session/choosing';
-import { resumedAt } from '@hcs/core/session/clock';
+import { isAbandoned, resumedAt } from '@hcs/core/session/clock';
 import type { SessionView } from '@hcs/core/session/model';
+import { unfinishedTasks } from '@hcs/core/session/progress';
 import { reconcile } from '@hcs/core/session/reconcile';
-import type { PlannedTask } from '@hcs/core/planner/overview';
 import type { Board } from '../../storage/board';
 import type { BoardState } from '../../storage/state';
 import { tidyPaused } from './paused';
 import { SessionRunner } from './runner';
+import { saverFor } from './saver';
 import { EMPTY_SHELF, stockShelf } from './workShelf';
 import { recordWrite } from './writes';
 
@@ -19,6 +22,17 @@ export function lineUp(
 ): PlannedTask[] {
   const present = [...new Set(taskIds)].flatMap((id) => overview.tasks.get(id) ?? []);
   return inWorkingOrder(present.filter(({ readOnly }) => !readOnly)).slice(0, LIMITS.tasksPerSession);
+}
+
+/** What the Safety Reminder is to speak of: the tasks to start or, with null, the paused session's. Null if there is nothing to open. */
+export function tasksAhead(board: Board, startIds: readonly string[] | null): Task[] | null {
+  if (startIds) {
+    const tasks = lineUp(board.state, startIds).map(({ task }) => task);
+    return tasks.length > 0 ? tasks : null;
+  }
+  const { running } = saverFor(board).latest;
+  if (!running || isAbandoned(running, board.now())) return null;
+  return unfinishedTasks(running).flatMap(({ id }) => board.state.tasks.get(id) ?? []);
 }
 
 /** Ends any paused session and begins another. Null if none of the tasks can be started any more. */

@@ -1,1 +1,92 @@
-export { session } from '../en/session';
+import type { session as english } from '../en/session';
+import type { Translation } from '../types';
+
+export const session: Translation<typeof english> = {
+  session: {
+    start: 'Empezar',
+    choose: {
+      open: 'Elegir tareas',
+      hint: 'Los atajos eligen primero las tareas con más retraso.',
+      all: 'Todas',
+      justOne: 'Solo una',
+      fit: '%{count} min en total',
+      none: 'Marca al menos una tarea.',
+      nothingDue: 'Ahora no hay nada pendiente.',
+    },
+    paused: {
+      title: 'Sesión en pausa',
+      left: { one: 'Queda %{count} tarea', other: 'Quedan %{count} tareas' },
+      resume: 'Continuar',
+      ticked: { one: '%{count} paso marcado', other: '%{count} pasos marcados' },
+      saved: 'Sesión guardada en el historial.',
+    },
+    none: {
+      title: 'No hay ninguna sesión abierta',
+      message: 'Empieza una desde el inicio cuando quieras.',
+    },
+    place: 'Tarea %{place} de %{total}',
+    title: 'Tu sesión',
+    stepCount: { one: '%{ticked} de %{count} paso', other: '%{ticked} de %{count} pasos' },
+    taskCount: { one: '%{done} de %{count} tarea hecha', other: '%{done} de %{count} tareas hechas' },
+    progress: 'Progreso',
+    done: 'Hecho',
+    skip: 'Saltar',
+    finish: 'Finalizar',
+    undoLast: 'Deshacer la última',
+    toChecklist: 'Ver como lista',
+    toFocus: 'Ver en Modo enfoque',
+    nextStep: 'Siguiente paso',
+    noSteps: 'Esta tarea no tiene pasos. Hazla a tu manera.',
+    say: {
+      ready: 'Marca cada paso al hacerlo.',
+      tapDone: 'Toca Hecho cuando termines.',
+      unticked: 'Paso desmarcado.',
+      tickedAgain: 'Marcado de nuevo.',
+      undone: 'Esta tarea vuelve a estar abierta.',
+      skipped: 'Saltada. Esa puede esperar.',
+    },
+    prompt: {
+      doneTitle: { one: '¿Ya te ocupaste de esto?', other: '¿Ya te ocupaste de esto?' },
+      doneMessage: 'Los pasos de seguridad merecen otro vistazo.',
+      leaveTitle: { one: 'Una cosa antes de irte', other: 'Unas cosas antes de irte' },
+      leaveMessage: 'Lo demás puede esperar. Lo marcado se guarda.',
+      finishMessage: 'Lo demás puede quedar para otro rato.',
+      back: 'Volver',
+      anyway: {
+        done: 'Hecho igualmente',
+        skip: 'Saltar igualmente',
+        finish: 'Finalizar igualmente',
+        close: 'Cerrar igualmente',
+      },
+    },
+    offer: {
+      title: { one: 'Saltaste una tarea', other: 'Saltaste %{count} tareas' },
+      message: 'Puedes intentarlo ahora o dejarlo aquí. Las dos cosas están bien.',
+      accept: 'Intentarlo ahora',
+    },
+    note: {
+      edited: 'Esta tarea se editó. Ves la versión nueva.',
+      deleted: {
+        one: '«%{name}» se eliminó y ya no está en esta sesión.',
+        other: 'Se eliminaron %{count} tareas, entre ellas «%{name}», y ya no están en esta sesión.',
+      },
+      doneElsewhere: {
+        one: '«%{name}» ya se hizo y no sigue en esta sesión.',
+        other: 'Ya se hicieron %{count} tareas, entre ellas «%{name}», y no siguen en esta sesión.',
+      },
+      abandoned: 'Esta sesión quedó abierta mucho tiempo y se cerró en tu última actividad.',
+      unsaved: 'Tu último avance aún no se ha guardado. Se conserva mientras la app siga abierta.',
+      storageFull: 'Este dispositivo no tiene espacio libre.',
+    },
+    ending: {
+      tasks: { one: 'tarea hecha', other: 'tareas hechas' },
+      steps: { one: 'paso', other: 'pasos' },
+      minutes: { one: 'minuto', other: 'minutos' },
+      seconds: { one: 'segundo', other: 'segundos' },
+      scores: 'Puntuación de los espacios',
+      scoreChange: '%{room}: puntuación de %{before} antes, %{after} ahora',
+      done: 'Lo que hiciste',
+      home: 'Volver al inicio',
+    },
+  },
+};

@@ -1,1 +1,92 @@
-export { session } from '../en/session';
+import type { session as english } from '../en/session';
+import type { Translation } from '../types';
+
+export const session: Translation<typeof english> = {
+  session: {
+    start: 'Başla',
+    choose: {
+      open: 'Görevleri seç',
+      hint: 'Kısayollar önce en çok gecikmiş görevleri alır.',
+      all: 'Hepsi',
+      justOne: 'Sadece bir',
+      fit: 'Toplam %{count} dk',
+      none: 'En az bir görev işaretle.',
+      nothingDue: 'Şu an yapılacak bir şey yok.',
+    },
+    paused: {
+      title: 'Seans duraklatıldı',
+      left: { one: '%{count} görev kaldı', other: '%{count} görev kaldı' },
+      resume: 'Devam et',
+      ticked: { one: '%{count} adım işaretli', other: '%{count} adım işaretli' },
+      saved: 'Seans geçmişe kaydedildi.',
+    },
+    none: {
+      title: 'Açık seans yok',
+      message: 'İstediğin zaman ana sayfadan başlatabilirsin.',
+    },
+    place: 'Görev %{place}/%{total}',
+    title: 'Seansın',
+    stepCount: { one: '%{ticked}/%{count} adım', other: '%{ticked}/%{count} adım' },
+    taskCount: { one: '%{done}/%{count} görev bitti', other: '%{done}/%{count} görev bitti' },
+    progress: 'İlerleme',
+    done: 'Bitti',
+    skip: 'Atla',
+    finish: 'Sonlandır',
+    undoLast: 'Son görevi geri al',
+    toChecklist: 'Liste olarak göster',
+    toFocus: 'Odak Modunda göster',
+    nextStep: 'Sıradaki adım',
+    noSteps: 'Bu görevin adımı yok. Bildiğin gibi yap.',
+    say: {
+      ready: 'Yaptıkça adımları işaretle.',
+      tapDone: 'Bitirince Bitti’ye dokun.',
+      unticked: 'İşaret kaldırıldı.',
+      tickedAgain: 'Yeniden işaretlendi.',
+      undone: 'Bu görev yeniden açıldı.',
+      skipped: 'Atlandı. O bekleyebilir.',
+    },
+    prompt: {
+      doneTitle: { one: 'Bu yapıldı mı?', other: 'Bunlar yapıldı mı?' },
+      doneMessage: 'Güvenlik adımlarına bir daha bakmaya değer.',
+      leaveTitle: { one: 'Gitmeden önce bir şey', other: 'Gitmeden önce birkaç şey' },
+      leaveMessage: 'Gerisi bekleyebilir. İşaretlerin saklanıyor.',
+      finishMessage: 'Gerisi başka zamana kalabilir.',
+      back: 'Göreve dön',
+      anyway: {
+        done: 'Yine de bitti',
+        skip: 'Yine de atla',
+        finish: 'Yine de sonlandır',
+        close: 'Yine de kapat',
+      },
+    },
+    offer: {
+      title: { one: 'Bir görevi atladın', other: '%{count} görevi atladın' },
+      message: 'İstersen yeniden dene, istersen burada bırak. İkisi de olur.',
+      accept: 'Yeniden dene',
+    },
+    note: {
+      edited: 'Bu görev düzenlendi. Yeni halini görüyorsun.',
+      deleted: {
+        one: '“%{name}” silindiği için bu seanstan çıktı.',
+        other: '“%{name}” dahil %{count} görev silindiği için bu seanstan çıktı.',
+      },
+      doneElsewhere: {
+        one: '“%{name}” zaten yapıldığı için bu seanstan çıktı.',
+        other: '“%{name}” dahil %{count} görev zaten yapıldığı için bu seanstan çıktı.',
+      },
+      abandoned: 'Bu seans uzun süre açık kaldığı için son işleminde kapatıldı.',
+      unsaved: 'Son ilerlemen henüz kaydedilmedi. Uygulama açık kaldıkça korunur.',
+      storageFull: 'Bu cihazda yer kalmadı.',
+    },
+    ending: {
+      tasks: { one: 'görev bitti', other: 'görev bitti' },
+      steps: { one: 'adım', other: 'adım' },
+      minutes: { one: 'dakika', other: 'dakika' },
+      seconds: { one: 'saniye', other: 'saniye' },
+      scores: 'Oda puanları',
+      scoreChange: '%{room}: puan önce %{before}, şimdi %{after}',
+      done: 'Yaptıkların',
+      home: 'Ana sayfaya dön',
+    },
+  },
+};

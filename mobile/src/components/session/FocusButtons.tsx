@@ -1,0 +1,29 @@
+import type { Work } from '@hcs/core/session/work';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../context/preferences';
+import { useSessionKit } from '../../context/SessionContext';
+import { size, space } from '../../theme/metrics';
+import { Button } from '../ui/Button';
+
+export function FocusButtons({ work }: { work: Work }): ReactElement {
+  const t = useT();
+  const { controls } = useSessionKit();
+  return (
+    <View style={styles.pair}>
+      <Button
+        kind="outline"
+        label={t('session.skip')}
+        onPress={() => controls.skip(work)}
+        style={styles.skip}
+      />
+      <Button label={t('session.done')} onPress={() => controls.done(work)} style={styles.done} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  skip: { flexGrow: 1, minHeight: size.row },
+  done: { flexGrow: 3, minHeight: size.row },
+});

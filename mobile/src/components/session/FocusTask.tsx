@@ -1,0 +1,81 @@
+import type { Work } from '@hcs/core/session/work';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useT } from '../../context/preferences';
+import { useCramped } from '../../hooks/useCramped';
+import { useFocusOnArrival } from '../../hooks/useFocusOnArrival';
+import { useKeptInView } from '../../hooks/useKeptInView';
+import { size, space } from '../../theme/metrics';
+import { Card } from '../ui/Card';
+import { Eyebrow } from '../ui/Eyebrow';
+import { Text } from '../ui/Text';
+import { DepartureNote } from './DepartureNote';
+import { whereAndHowLong } from './statusWords';
+import { StepChecks } from './StepChecks';
+import { StepProgress } from './StepProgress';
+import { TaskNotes } from './TaskNotes';
+import { UndoLast } from './UndoLast';
+
+/** The one task on screen. Give it the task's id as its key, so that each task starts at the top. */
+export function FocusTask({ work }: { work: Work }): ReactElement {
+  const t = useT();
+  const cramped = useCramped();
+  const arrival = useFocusOnArrival();
+  const { scrollProps, contentRef, reveal } = useKeptInView();
+  const { task } = work.planned;
+
+  const heading = (
+    <View style={!cramped && styles.pinned}>
+      <View style={styles.over}>
+        <View style={styles.where}>
+          <Eyebrow>{whereAndHowLong(work.planned, t)}</Eyebrow>
+        </View>
+        <UndoLast />
+      </View>
+      <View {...arrival}>
+        <Text variant="title" level={1} style={styles.title}>
+          {task.name}
+        </Text>
+      </View>
+      <StepProgress work={work} />
+    </View>
+  );
+
+  return (
+    <>
+      {/* The name stays in view, except where large text needs the room for the steps. */}
+      {!cramped && heading}
+      <ScrollView {...scrollProps}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {cramped && heading}
+          <DepartureNote />
+          <TaskNotes work={work} />
+          {work.steps.length > 0 ? (
+            <Card>
+              <StepChecks taskId={task.id} steps={work.steps} reveal={reveal} />
+            </Card>
+          ) : (
+            <Card padded>
+              <Text tone="second">{t('session.noSteps')}</Text>
+            </Card>
+          )}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: size.gutter, paddingBottom: space.md },
+  over: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginRight: -space.xs,
+    marginBottom: -space.xs,
+  },
+  where: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  title: { marginBottom: space.sm },
+  content: { paddingHorizontal: size.gutter, paddingBottom: space.md, gap: space.sm },
+});

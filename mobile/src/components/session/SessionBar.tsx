@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../context/preferences';
+import { useLive, useSessionKit } from '../../context/SessionContext';
+import { useCramped } from '../../hooks/useCramped';
+import { useGoHome } from '../../navigation/useGoHome';
+import { TopBar } from '../layout/TopBar';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Shield } from './Shield';
+
+interface Props {
+  /** "Task 2 of 3". */
+  place?: string;
+  /** For a page with no Finish at its foot. */
+  withFinish?: boolean;
+}
+
+export function SessionBar({ place, withFinish }: Props): ReactElement {
+  const t = useT();
+  const goHome = useGoHome();
+  const cramped = useCramped();
+  const { controls } = useSessionKit();
+  const focused = useLive(({ session }) => session.view === 'focus');
+  const finish = (): void => controls.finish();
+
+  return (
+    <TopBar
+      closes
+      onLeave={goHome}
+      action={
+        <View style={styles.actions}>
+          <IconButton
+            icon={focused ? 'list' : 'scan-outline'}
+            tone="green"
+            label={t(focused ? 'session.toChecklist' : 'session.toFocus')}
+            onPress={() => controls.changeView(focused ? 'checklist' : 'focus')}
+          />
+          {withFinish && (
+            <View>
+              {cramped ? (
+                <IconButton icon="flag-outline" tone="green" label={t('session.finish')} onPress={finish} />
+              ) : (
+                <Button kind="plain" label={t('session.finish')} onPress={finish} />
+              )}
+              <Shield />
+            </View>
+          )}
+        </View>
+      }
+    >
+      {place ? (
+        <Text variant={cramped ? 'captionStrong' : 'smallStrong'} tone="second">
+          {place}
+        </Text>
+      ) : null}
+    </TopBar>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,0 +1,15 @@
+import { useEffect, useRef } from 'react';
+import type { ViewProps, View } from 'react-native';
+import type { Ref } from 'react';
+import { moveFocusTo } from '../platform/screenReader';
+
+const NO_RING = { outlineWidth: 0 };
+
+/** Props for the view around a heading, where the keyboard and screen readers start when new content replaces the old. */
+export function useFocusOnArrival(): ViewProps & { ref: Ref<View> } {
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    if (ref.current) moveFocusTo(ref.current);
+  }, []);
+  return { ref, tabIndex: -1, accessible: true, style: NO_RING };
+}
