@@ -1,6 +1,7 @@
+import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
-import { preview } from 'vite';
+import { startStandIn } from '../../backend/test/standIn';
 import { finishOnboarding } from '../../mobile/src/actions/onboarding';
 import { TestDevice } from '../../mobile/test/device';
 import { installDatabase } from './deviceFile';
@@ -9,6 +10,8 @@ export { expect };
 
 /** Every test starts on this Wednesday morning, and its clock runs on from there. */
 export const START = '2026-06-10T10:00:00Z';
+
+export const WEB_DIR = join(__dirname, '../../dist/web');
 
 export interface OpenOptions extends BrowserContextOptions {
   /** Fills the device's database through the real write path. Without it the app is a fresh install. */
@@ -20,20 +23,16 @@ export interface OpenOptions extends BrowserContextOptions {
 }
 
 interface Fixtures {
-  server: { url: string };
+  /** The real routes over a database of this test's own. */
+  server: Awaited<ReturnType<typeof startStandIn>>;
   /** Each call is a separate device. */
   open: (options?: OpenOptions) => Promise<Page>;
 }
 
 export const test = base.extend<Fixtures>({
   server: async ({}, provide) => {
-    const server = await preview({
-      configFile: false,
-      logLevel: 'silent',
-      build: { outDir: 'dist/web' },
-      preview: { port: 0, host: '127.0.0.1' },
-    });
-    await provide({ url: server.resolvedUrls!.local[0].slice(0, -1) });
+    const server = await startStandIn({ webDir: WEB_DIR });
+    await provide(server);
     await server.close();
   },
 
@@ -77,6 +76,10 @@ export const test = base.extend<Fixtures>({
     expect(uncaught).toEqual([]);
   },
 });
+
+export function goBack(page: Page, name = 'Back') {
+  return page.getByRole('button', { name, exact: true }).click();
+}
 
 export function button(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name });

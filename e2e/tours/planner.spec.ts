@@ -1,4 +1,4 @@
-import { button, expect, goToTab } from '../support/app';
+import { button, expect, goBack, goToTab } from '../support/app';
 import { smallHome } from '../support/seeds';
 import { tour } from '../support/tour';
 
@@ -24,7 +24,7 @@ tour('onboarding and empty screens', async ({ open, t, look }) => {
   await button(empty, t('common.save')).click();
   await expect(empty.getByRole('heading', { name: t('home.noTasks.title') })).toBeVisible();
   await look(empty, 'room-empty');
-  await button(empty, t('common.back')).click();
+  await goBack(empty, t('common.back'));
   await goToTab(empty, t('tabs.History'));
   await expect(empty.getByRole('heading', { name: t('history.empty.title') })).toBeVisible();
   await look(empty, 'history-empty');
@@ -50,7 +50,7 @@ tour('the planner', async ({ open, t, language, look }) => {
   await button(page, t('taskDetail.doneEarlier')).click();
   await look(page, 'done-earlier');
   await button(page, t('common.cancel')).click();
-  await button(page, t('common.back')).click();
+  await goBack(page, t('common.back'));
 
   await goToTab(page, t('tabs.Rooms'));
   await expect(button(page, t('rooms.add'))).toBeVisible();
@@ -66,8 +66,8 @@ tour('the planner', async ({ open, t, language, look }) => {
   await button(page, t('suggestions.title')).click();
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await look(page, 'add-task');
-  await button(page, t('common.back')).click();
-  await button(page, t('common.back')).click();
+  await goBack(page, t('common.back'));
+  await goBack(page, t('common.back'));
 
   await goToTab(page, t('tabs.History'));
   await expect(page.getByRole('group', { name: t('history.best') })).toBeVisible();
