@@ -12,7 +12,7 @@ test('acceptance check 2: weekly due date', async ({ open }) => {
   await expect(button(page, 'Dust the shelf')).toContainText('3 days overdue');
   await expect(score(page)).toHaveText('57');
   await goToTab(page, 'Rooms');
-  await expect(button(page, '1 overdue').getByRole('img')).toHaveText('57');
+  await expect(score(button(page, '1 overdue'))).toHaveText('57');
 });
 
 test('acceptance check 3: energy filter', async ({ open }) => {
@@ -60,6 +60,7 @@ test('a new user picks rooms and tasks, cleans, and finds it all after a restart
   await button(page, 'Start').click();
   await button(page, 'Got it').click();
   await button(page, /^Done/).click();
+  await button(page, 'Finish').click();
   await expect(text(page, '1-day streak')).toBeVisible();
 
   await page.goto('/');

@@ -60,9 +60,9 @@ export default defineConfig({
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       shimMissingExports: true,
-      // React Native packages ship server directives and re-export types as values; neither matters here.
+      // React Native packages ship code for server rendering and re-export types as values; neither matters here.
       onLog: (level, log, report) =>
-        /MODULE_LEVEL_DIRECTIVE|SHIMMED_EXPORT|EVAL/.test(log.code ?? '') || report(level, log),
+        /MODULE_LEVEL_DIRECTIVE|SHIMMED_EXPORT|EVAL|async_hooks/.test(`${log.code} ${log.message}`) || report(level, log),
     },
   },
 });

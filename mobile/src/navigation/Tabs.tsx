@@ -1,11 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { useBoardState } from '../context/BoardContext';
 import { TodayScreen } from '../screens/Home/TodayScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabRoutes } from './routes';
 import { onDemand } from './screens';
+
+// Off by default on the web, where tabs that are not showing would stay in the keyboard's order.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -29,7 +33,7 @@ export function Tabs(): ReactElement {
   const onboarded = useBoardState((state) => state.docs.onboarded);
   if (!onboarded) return <Onboarding />;
   return (
-    <Tab.Navigator tabBar={tabBar} detachInactiveScreens screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={TodayScreen} />
       <Tab.Screen name="Rooms" component={Rooms} />
       <Tab.Screen name="History" component={History} />

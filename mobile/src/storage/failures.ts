@@ -22,5 +22,6 @@ export class OpenFailure extends Error {
 
 export function reasonOfFailedWrite(error: unknown): RefusalReason | 'storageFull' | 'unknown' {
   if (error instanceof WriteRefused) return error.reason;
-  return /disk is full|quota|no space/i.test(String(error)) ? 'storageFull' : 'unknown';
+  // A browser that has run out of quota reaches SQLite as an I/O error.
+  return /disk is full|disk I\/O error|quota|no space/i.test(String(error)) ? 'storageFull' : 'unknown';
 }

@@ -77,7 +77,7 @@ export const darkPalette: Palette = {
   safetyText: '#FBBF24',
   safetyTint: '#451A03',
   safetyRow: '#2B1D0C',
-  dangerText: '#FA9090',
+  dangerText: '#FCA5A5',
   dangerTint: '#7F1D1D',
   controlEdge: '#8A92A1',
   track: '#3B4845',

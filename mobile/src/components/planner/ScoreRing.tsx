@@ -26,7 +26,7 @@ export function ScoreRing({ score, large }: Props): ReactElement {
       aria-label={t('common.score', { score })}
       style={[styles.box, { width, height: width }]}
     >
-      <Svg viewBox="0 0 40 40" width={width} height={width} style={styles.ring}>
+      <Svg aria-hidden viewBox="0 0 40 40" width={width} height={width} style={styles.ring}>
         <Circle {...RING} stroke={palette.track} />
         {score > 0 && (
           <Circle {...RING} stroke={stroke} strokeLinecap="round" strokeDasharray={[score, 100]} />
