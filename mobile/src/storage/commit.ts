@@ -2,7 +2,7 @@ import { groupBy } from '@hcs/core/collections';
 import { completionOrder } from '@hcs/core/planner/schedule';
 import { isTombstone, parentOf } from '@hcs/core/records/family';
 import { LIMITS } from '@hcs/core/records/limits';
-import type { Change, Completion, Day, RecordOf, RecordType, Task } from '@hcs/core/records/model';
+import type { Change, Completion, Day, RecordOf, RecordType, Session, Task } from '@hcs/core/records/model';
 import { liveOrUndefined } from './changeSet';
 import type { Edit } from './changeSet';
 import type { Draft } from './draft';
@@ -34,12 +34,16 @@ function streakDayOf(change: Change | undefined, me: string): Day | null {
   return record?.type === 'session' && record.memberId === me && record.tasks.length > 0 ? record.day : null;
 }
 
+/** A housemate's session with no tasks is one whose shared work was undone. */
+const isInHistory = (session: Session, me: string): boolean =>
+  session.memberId === me || session.tasks.length > 0;
+
 function rowOf(change: Change, me: string): SqlValue[] {
   const record = liveOrUndefined(change);
   const sortKey =
     record?.type === 'completion'
       ? completionOrder(record)
-      : record?.type === 'session'
+      : record?.type === 'session' && isInHistory(record, me)
         ? record.startedAt
         : null;
   const parentId = parentOf(change)?.id ?? null;
