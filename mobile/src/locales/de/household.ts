@@ -1,1 +1,140 @@
-export { household } from '../en/household';
+import type { household as english } from '../en/household';
+import type { Translation } from '../types';
+
+export const household: Translation<typeof english> = {
+  household: {
+    eyebrow: 'Gemeinsam',
+    offline: 'Offline, Änderungen werden später abgeglichen',
+    deviceFull: 'Der Speicher dieses Geräts ist voll, der Abgleich ruht. Schaffe Platz, dann geht es weiter.',
+    intro: {
+      title: 'Teilt euch die Arbeit',
+      message:
+        'Bis zu fünf Personen, ein Plan. Du wählst, welche Räume du teilst. Der Rest bleibt auf diesem Gerät.',
+      create: 'Gründen',
+      join: 'Beitreten',
+      price: 'Zum Gründen brauchst du Plus. Beitreten ist kostenlos.',
+      offline: 'Gründen und Beitreten geht nur mit Verbindung zum Server.',
+      notSetUp: 'Das Teilen ist in dieser Version der App nicht eingerichtet. Alles andere geht auch so.',
+    },
+    gone: {
+      title: 'Du bist nicht mehr im Haushalt',
+      removed: 'Seine Räume bleiben dir als private Kopie, mit all deinen Änderungen.',
+      secretLost:
+        'Der Schlüssel dieses Geräts kam nicht mit den Daten zurück. Die Räume bleiben dir als private Kopie. Lass dir den Code geben, um wieder beizutreten.',
+    },
+    yourName: 'Dein Name',
+    yourNameHint: 'Nur der Haushalt sieht ihn. Ein Spitzname genügt.',
+    waiting: 'Moment …',
+    create: {
+      title: 'Haushalt gründen',
+      rooms: 'Räume zum Teilen',
+      hint: 'Ein Raum wird mit Aufgaben, Schritten und Verlauf geteilt. Weitere kannst du später teilen.',
+      noRooms: 'Du hast noch keine Räume. Du kannst sie später anlegen und teilen.',
+    },
+    join: {
+      title: 'Haushalt beitreten',
+      hint: 'Frag ein Mitglied nach dem Code. Deine Räume bleiben privat.',
+      incomplete: 'Gib alle 8 Zeichen ein.',
+    },
+    code: {
+      title: 'Einladungscode',
+      hint: 'Wer diesen Code hat, kann beitreten. Gib ihn nur gezielt weiter.',
+      full: 'Alle fünf Plätze sind belegt.',
+      copy: 'Kopieren',
+      share: 'Teilen',
+      copied: 'Code kopiert.',
+      invitationCopied: 'Einladung kopiert. Füge sie in eine Nachricht ein.',
+      notCopied: 'Der Code ließ sich nicht kopieren. Markiere und kopiere ihn selbst.',
+      invitation: 'Komm in meinen Haushalt in %{app}. Der Code ist %{code}',
+      regenerate: 'Code erneuern',
+      regenerateTitle: 'Code erneuern?',
+      regenerateMessage: 'Der bisherige Code gilt dann nicht mehr. Wer schon dabei ist, bleibt.',
+      regenerateConfirm: 'Erneuern',
+    },
+    lapsed: {
+      owner:
+        'Ohne Plus kann niemand mehr beitreten, und geteilte Räume zählen bei allen zum kostenlosen Limit.',
+      member:
+        'Der Admin hat kein Plus. Niemand kann mehr beitreten, und geteilte Räume zählen zum kostenlosen Limit.',
+    },
+    catchingUp: 'Schritte und Verlauf des Haushalts werden geladen …',
+    members: {
+      title: 'Mitglieder · %{count} von %{most}',
+      owner: 'Admin',
+      remove: '%{name} entfernen',
+      removeTitle: '%{name} entfernen?',
+      removeMessage: 'Die Person behält eine private Kopie der geteilten Räume. Der Code ändert sich.',
+      removeConfirm: 'Entfernen',
+    },
+    leave: {
+      action: 'Haushalt verlassen',
+      title: 'Haushalt verlassen?',
+      message:
+        'Du behältst eine private Kopie der geteilten Räume. Ohne Plus zählen sie zu deinen drei Räumen.',
+      handsOver: '%{name} wird dann Admin.',
+      last: 'Du bist das letzte Mitglied. Der gemeinsame Plan wird vom Server gelöscht.',
+      confirm: 'Verlassen',
+      done: 'Du hast den Haushalt verlassen. Seine Räume sind jetzt deine private Kopie.',
+    },
+    room: {
+      shared: 'Mit dem Haushalt geteilt',
+      sharedHint: 'Alle können ihn sehen und ändern.',
+      shareTitle: '%{name} teilen?',
+      shareMessage:
+        'Alle Mitglieder sehen Aufgaben, Schritte und Verlauf und können den Raum ändern. Er lässt sich nicht wieder privat machen.',
+    },
+  },
+  assignments: {
+    title: 'Anfragen',
+    summary: 'Wer macht was',
+    fresh: { one: '%{count} neu', other: '%{count} neu' },
+    incoming: 'An dich',
+    outgoing: 'Von dir',
+    empty: {
+      title: 'Noch keine Anfragen',
+      message: 'Öffne eine Aufgabe in einem geteilten Raum, um jemanden darum zu bitten.',
+      action: 'Zu den Räumen',
+    },
+    assign: 'Zuweisen',
+    assignHint: 'Jemanden darum bitten',
+    choose: 'Wer soll es machen?',
+    myself: 'Ich mache es',
+    from: 'Von %{name}',
+    to: 'An %{name}',
+    accept: 'Annehmen',
+    reject: 'Ablehnen',
+    handBack: 'Zurückgeben',
+    withdraw: 'Zurückziehen',
+    status: { pending: 'Offen', accepted: 'Zugesagt', rejected: 'Abgelehnt', done: 'Erledigt' },
+    alert: {
+      pending: '%{name} bittet dich um „%{task}“',
+      accepted: '%{name} übernimmt „%{task}“',
+      rejected: '%{name} kann „%{task}“ nicht übernehmen',
+      done: '%{name} hat „%{task}“ erledigt',
+    },
+  },
+  serverProblem: {
+    lockedStep: 'Sicherheitsschritte sind gesperrt. Die Änderung wurde zurückgenommen.',
+    templateChanged: 'Eine Aufgabe behält ihre Vorlage. Die Änderung wurde zurückgenommen.',
+    parentChanged: 'Das lässt sich nicht verschieben und ist wieder an seinem Platz.',
+    notAuthor: 'Das kann nur ändern, wer es angelegt hat.',
+    notRecipient: 'Antworten kann nur, wer gefragt wurde.',
+    invalidRecord: 'Der Server hat eine Änderung nicht angenommen. Sie bleibt nur auf diesem Gerät.',
+    parentMissing:
+      'Dem Server fehlt der Raum oder die Aufgabe zu einer Änderung. Sie bleibt nur auf diesem Gerät.',
+    recipientNotMember: 'Die Person ist nicht mehr im Haushalt. Die Aufgabe wurde nicht zugewiesen.',
+    alreadyAssigned: 'Jemand anderes hat die Aufgabe schon zugewiesen.',
+    boardFull: 'Der gemeinsame Plan ist voll. Deine letzten Einträge bleiben nur auf diesem Gerät.',
+    notAMember: 'Du bist nicht mehr in diesem Haushalt.',
+    notOwner: 'Das kann nur der Admin.',
+    codeNotFound: 'Code nicht gefunden',
+    householdFull: 'Der Haushalt ist voll (5)',
+    ownerNeedsPlus: 'Beitreten geht erst, wenn der Admin des Haushalts Plus hat.',
+    alreadyInHousehold: 'Du bist schon in einem Haushalt.',
+    tooManyRequests: 'Zu viele Versuche. Warte eine Minute und versuch es noch einmal.',
+    tooManyWrongCodes: 'Zu viele falsche Codes. Versuch es in 15 Minuten wieder.',
+    storageFull: 'Der Speicher des Servers ist voll. Versuch es später wieder.',
+    unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
+    other: 'Das hat auf dem Server nicht geklappt. Versuch es gleich noch einmal.',
+  },
+};
