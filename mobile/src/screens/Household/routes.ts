@@ -2,6 +2,8 @@ import type { ScreenTable } from '../../navigation/routes';
 
 export type HouseholdRoutes = {
   Assignments: undefined;
+  CreateHousehold: undefined;
+  JoinHousehold: undefined;
 };
 
 export const householdScreens: ScreenTable<HouseholdRoutes> = {
@@ -9,4 +11,6 @@ export const householdScreens: ScreenTable<HouseholdRoutes> = {
     path: 'assignments',
     load: async () => (await import('./AssignmentsScreen')).AssignmentsScreen,
   },
+  CreateHousehold: { path: 'create', load: async () => (await import('./CreateScreen')).CreateScreen },
+  JoinHousehold: { path: 'join', load: async () => (await import('./JoinScreen')).JoinScreen },
 };

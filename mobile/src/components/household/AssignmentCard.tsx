@@ -1,0 +1,68 @@
+import type { Assignment, AssignmentStatus } from '@hcs/core/records/model';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { answerAssignment, withdrawAssignment } from '../../actions/assignments';
+import { useBoard, useBoardState } from '../../context/BoardContext';
+import { useT } from '../../context/preferences';
+import { useAction } from '../../hooks/useAction';
+import { isOpenAssignment } from '../../storage/state';
+import { space } from '../../theme/metrics';
+import { Button } from '../ui/Button';
+import { ButtonPair } from '../ui/ButtonPair';
+import { Card } from '../ui/Card';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import type { RowProps } from '../ui/Row';
+import type { TintedTone } from '../ui/tones';
+
+interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'onPress'> {
+  assignment: Assignment;
+}
+
+const TONES: Record<AssignmentStatus, TintedTone> = {
+  pending: 'safety',
+  accepted: 'green',
+  rejected: 'danger',
+  done: 'green',
+};
+
+/** An assignment with its status, and whatever the user can do about it. */
+export function AssignmentCard({ assignment, ...row }: Props): ReactElement {
+  const t = useT();
+  const board = useBoard();
+  const { run } = useAction();
+  const me = useBoardState((state) => state.docs.memberId);
+  const { id, status, fromMember, toMember } = assignment;
+  const answer = (reply: 'accepted' | 'rejected') => () => run(() => answerAssignment(board, id, reply));
+  const withdraw = (): Promise<boolean> => run(() => withdrawAssignment(board, id));
+  const icon = status === 'done' ? 'checkmark' : undefined;
+  const mine = toMember === me;
+
+  return (
+    <Card role="group" aria-label={row.title}>
+      <Row
+        {...row}
+        badges={<Pill icon={icon} tone={TONES[status]} label={t(`assignments.status.${status}`)} />}
+      />
+      {mine && status === 'pending' ? (
+        <View style={styles.answers}>
+          <ButtonPair>
+            <Button kind="outline" label={t('assignments.reject')} onPress={answer('rejected')} />
+            <Button label={t('assignments.accept')} onPress={answer('accepted')} />
+          </ButtonPair>
+        </View>
+      ) : (
+        isOpenAssignment(assignment) &&
+        (mine || fromMember === me) && (
+          <Button
+            kind="plain"
+            label={t(mine ? 'assignments.handBack' : 'assignments.withdraw')}
+            onPress={fromMember === me ? withdraw : answer('rejected')}
+          />
+        )
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ answers: { padding: space.sm } });
