@@ -27,10 +27,8 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
   const me = useBoardState((state) => state.docs.memberId);
   const tasks = useBoardState((state) => state.overview.tasks);
   const unseen = useBoardState((state) => state.docs.unseenOutcomes?.length);
-  const assignments = useRecords(
-    'assignment',
-    useCallback((reader: Reader) => ownAssignments(reader, me), [me]),
-  )?.filter(({ taskId }) => tasks.has(taskId));
+  const query = useCallback((reader: Reader) => ownAssignments(reader, me), [me]);
+  const assignments = useRecords('assignment', query)?.filter(({ taskId }) => tasks.has(taskId));
 
   useEffect(() => {
     if (focused && unseen) markOutcomesSeen(board).catch(reportFailedWrite);

@@ -1,0 +1,40 @@
+import type { Page } from '@playwright/test';
+import { Device } from '../../backend/test/device';
+import type { Translate } from '../../mobile/src/locales/types';
+import { englishWording } from '../../mobile/src/locales/wording';
+import { button, expect, goToTab, text } from './app';
+
+const CODE = /^[A-Z2-9]{4} [A-Z2-9]{4}$/;
+
+export const shownCode = (page: Page) => text(page, CODE).innerText();
+
+/** Needs Plus. Returns the invite code as it is shown. */
+export async function createHousehold(page: Page, name: string, rooms: string[], t: Translate = englishWording.t) {
+  await goToTab(page, t('tabs.Household'));
+  await button(page, t('household.intro.create')).click();
+  await page.getByRole('textbox', { name: t('household.yourName') }).fill(name);
+  for (const room of rooms) await page.getByRole('checkbox', { name: room }).click();
+  await button(page, t('household.intro.create')).click();
+  return shownCode(page);
+}
+
+/** Fills in the Join screen, and stops short of the button. */
+export async function fillInJoin(page: Page, name: string, code: string, t: Translate = englishWording.t) {
+  await goToTab(page, t('tabs.Household'));
+  await button(page, t('household.intro.join')).click();
+  await page.getByRole('textbox', { name: t('household.yourName') }).fill(name);
+  await page.getByRole('textbox', { name: t('household.code.title') }).fill(code);
+}
+
+export async function joinHousehold(page: Page, name: string, code: string, t: Translate = englishWording.t) {
+  await fillInJoin(page, name, code, t);
+  await button(page, t('household.intro.join')).click();
+  await expect(button(page, t('household.leave.action'))).toBeVisible();
+}
+
+/** A member without a browser. */
+export async function housemate(url: string, name: string, code: string) {
+  const device = await Device.register(url);
+  await device.join(code, name);
+  return device;
+}
