@@ -1,15 +1,23 @@
+import type { Language } from '@hcs/core/languages';
 import type { Page } from '@playwright/test';
 import { Device } from '../../backend/test/device';
 import type { Translate } from '../../mobile/src/locales/types';
 import { englishWording } from '../../mobile/src/locales/wording';
 import { button, expect, goToTab, text } from './app';
+import type { OpenOptions } from './app';
+import { smallHome } from './seeds';
 
 const CODE = /^[A-Z2-9]{4} [A-Z2-9]{4}$/;
 
 export const shownCode = (page: Page) => text(page, CODE).innerText();
 
 /** Needs Plus. Returns the invite code as it is shown. */
-export async function createHousehold(page: Page, name: string, rooms: string[], t: Translate = englishWording.t) {
+export async function createHousehold(
+  page: Page,
+  name: string,
+  rooms: string[],
+  t: Translate = englishWording.t,
+) {
   await goToTab(page, t('tabs.Household'));
   await button(page, t('household.intro.create')).click();
   await page.getByRole('textbox', { name: t('household.yourName') }).fill(name);
@@ -38,3 +46,15 @@ export async function housemate(url: string, name: string, code: string) {
   await device.join(code, name);
   return device;
 }
+
+/** The small home, on a device that has Plus. */
+export function ownersHome(language?: Language): OpenOptions {
+  return {
+    seed: async (device) => {
+      await smallHome(device, language);
+      await device.setPlus(true);
+    },
+  };
+}
+
+export const EMPTY_HOME: OpenOptions = { seed: async () => {} };
