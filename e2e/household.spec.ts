@@ -6,6 +6,8 @@ import {
   createHousehold,
   EMPTY_HOME,
   fillInJoin,
+  goOffline,
+  INSTALLED,
   housemate,
   joinHousehold,
   ownersHome,
@@ -68,9 +70,9 @@ test('acceptance check 10: live update', async ({ open }) => {
 });
 
 test('acceptance check 11: offline queue', async ({ open }) => {
-  const { ana, ben } = await anaAndBen(open);
+  const { ana, ben } = await anaAndBen(open, INSTALLED);
   await openKitchen(ben);
-  await ana.context().setOffline(true);
+  await goOffline(ana);
   await wipeCounters(ana);
   await expect(text(ana, BANNER)).toBeVisible();
   await expect(button(ben, 'Wipe counters')).toContainText('Due today');
@@ -162,10 +164,10 @@ test('a code is taken however it is typed or pasted, and the old one stops worki
 });
 
 test('Create asks for Plus, and both Create and Join wait for a connection', async ({ open }) => {
-  const page = await open(EMPTY_HOME);
+  const page = await open({ ...EMPTY_HOME, ...INSTALLED });
   await goToTab(page, 'Household');
   await expect(button(page, 'Create')).toBeEnabled();
-  await page.context().setOffline(true);
+  await goOffline(page);
   for (const name of ['Create', 'Join']) await expect(button(page, name)).toBeDisabled();
   await expect(text(page, 'Create and Join need a connection')).toBeVisible();
   await page.clock.runFor(5000);
@@ -229,12 +231,12 @@ test('an assignment is accepted and done, with a notification where permitted', 
 test('an assignment is rejected offline, with only a badge where notifications are denied', async ({
   open,
 }) => {
-  const { ana, ben } = await anaAndBen(open, notifications('denied'));
+  const { ana, ben } = await anaAndBen(open, { ...notifications('denied'), ...INSTALLED });
   await assignCounters(ana, 'Ben');
   await expect(button(ben, 'Wipe counters')).toContainText('Offered to you');
   await goToTab(ben, 'Household, 1 new');
   await button(ben, 'Assignments').click();
-  await ben.context().setOffline(true);
+  await goOffline(ben);
   await button(ben, 'Reject').click();
   await expect(ben.getByRole('group', { name: 'Wipe counters' })).toContainText('Rejected');
   await ben.context().setOffline(false);

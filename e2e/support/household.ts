@@ -58,3 +58,12 @@ export function ownersHome(language?: Language): OpenOptions {
 }
 
 export const EMPTY_HOME: OpenOptions = { seed: async () => {} };
+
+/** For `open`, on a device that will `goOffline`. */
+export const INSTALLED: OpenOptions = { serviceWorkers: 'allow' };
+
+/** Airplane mode, once the browser holds the whole app as a phone would. */
+export async function goOffline(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await page.context().setOffline(true);
+}

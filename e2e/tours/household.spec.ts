@@ -1,7 +1,15 @@
 import { aRoom, anAssignment, aTask } from '../../backend/test/records';
 import { Device } from '../../backend/test/device';
-import { button, expect, goToTab, text } from '../support/app';
-import { EMPTY_HOME, fillInJoin, housemate, ownersHome, shownCode } from '../support/household';
+import { button, expect, goBack, goToTab, text } from '../support/app';
+import {
+  EMPTY_HOME,
+  fillInJoin,
+  goOffline,
+  housemate,
+  INSTALLED,
+  ownersHome,
+  shownCode,
+} from '../support/household';
 import { tour } from '../support/tour';
 
 tour('owning a household', async ({ open, t, language, look }) => {
@@ -46,13 +54,13 @@ tour('owning a household', async ({ open, t, language, look }) => {
   await button(page, t('common.minutes', { count: 10 })).click();
   await button(page, t('assignments.assignHint')).click();
   await look(page, 'assignments-choose');
-  await button(page, 'Ben').click();
+  await button(page, /Ben$/).click();
   await expect(button(page, t('assignments.withdraw'))).toBeVisible();
   await look(page, 'assignments-on-task');
 });
 
 tour('joining a household', async ({ open, t, look }) => {
-  const page = await open(EMPTY_HOME);
+  const page = await open({ ...EMPTY_HOME, ...INSTALLED });
   const ana = await Device.register(new URL(page.url()).origin);
   const { code } = await ana.create();
   await fillInJoin(page, 'Ben', 'WRONG234', t);
@@ -74,20 +82,27 @@ tour('joining a household', async ({ open, t, look }) => {
   await goToTab(page, t('tabs.Home'));
   await button(page, 'Clean the oven').click();
   await button(page, t('assignments.assignHint')).click();
-  await button(page, 'Ana').click();
-  await button(page, t('common.back')).click();
+  await button(page, /Ana$/).click();
+  await goBack(page, t('common.back'));
   await goToTab(page, t('tabs.Household'));
   await button(page, t('assignments.summary')).click();
   await button(page, t('assignments.accept')).first().click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(text(page, t('household.offline'))).toBeVisible();
   await look(page, 'assignments');
+  await button(page, t('assignments.handBack')).click();
+  await look(page, 'assignments-hand-back');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('assignments.handBack') })
+    .click();
+  await expect(text(page, t('assignments.status.rejected'))).toBeVisible();
 
-  await button(page, t('common.back')).click();
+  await goBack(page, t('common.back'));
   await ana.call('DELETE', `${ana.home}/members/${ben}`);
   await page.context().setOffline(false);
   await expect(text(page, t('household.gone.removed'))).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(text(page, t('household.intro.offline'))).toBeVisible();
   await look(page, 'household-removed');
 });

@@ -10,6 +10,7 @@ import { useOpenAssignment } from '../../hooks/useOpenAssignment';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
 import { AssignmentCard } from './AssignmentCard';
 import { Initial } from './Initial';
@@ -27,12 +28,14 @@ export function AssignSection({ planned }: { planned: PlannedTask }): ReactEleme
   if (open) {
     const asker = nameOf(open.fromMember);
     return (
-      <AssignmentCard
-        assignment={open}
-        icon="person-outline"
-        title={nameOf(open.toMember) ?? t('common.you')}
-        subtitle={asker ? t('assignments.from', { name: asker }) : undefined}
-      />
+      <Section title={t('assignments.assignedTo')}>
+        <AssignmentCard
+          assignment={open}
+          icon="person-outline"
+          title={nameOf(open.toMember) ?? t('common.you')}
+          subtitle={asker ? t('assignments.from', { name: asker }) : undefined}
+        />
+      </Section>
     );
   }
   if (planned.readOnly) return null;

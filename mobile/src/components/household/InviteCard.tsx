@@ -21,7 +21,7 @@ interface Props {
   owner: boolean;
 }
 
-export function InviteCard({ household: { code, members }, owner }: Props): ReactElement {
+export function InviteCard({ household: { code, members, ownerHasPlus }, owner }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const [regenerating, setRegenerating] = useState(false);
@@ -45,9 +45,11 @@ export function InviteCard({ household: { code, members }, owner }: Props): Reac
             {grouped}
           </Text>
         </View>
-        <Text variant="small" tone="second" centred>
-          {t(members.length < LIMITS.householdMembers ? 'household.code.hint' : 'household.code.full')}
-        </Text>
+        {ownerHasPlus && (
+          <Text variant="small" tone="second" centred>
+            {t(members.length < LIMITS.householdMembers ? 'household.code.hint' : 'household.code.full')}
+          </Text>
+        )}
         <ButtonPair>
           <Button
             kind="outline"

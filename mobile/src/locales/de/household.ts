@@ -38,7 +38,7 @@ export const household: Translation<typeof english> = {
     },
     code: {
       title: 'Einladungscode',
-      hint: 'Wer diesen Code hat, kann beitreten. Gib ihn nur gezielt weiter.',
+      hint: 'Wer diesen Code hat, kann beitreten.',
       full: 'Alle fünf Plätze sind belegt.',
       copy: 'Kopieren',
       share: 'Teilen',
@@ -97,6 +97,7 @@ export const household: Translation<typeof english> = {
     },
     assign: 'Zuweisen',
     assignHint: 'Jemanden darum bitten',
+    assignedTo: 'Zuständig',
     choose: 'Wer soll es machen?',
     myself: 'Ich mache es',
     from: 'Von %{name}',
@@ -104,6 +105,7 @@ export const household: Translation<typeof english> = {
     accept: 'Annehmen',
     reject: 'Ablehnen',
     handBack: 'Zurückgeben',
+    handBackTitle: 'Aufgabe zurückgeben?',
     withdraw: 'Zurückziehen',
     status: { pending: 'Offen', accepted: 'Zugesagt', rejected: 'Abgelehnt', done: 'Erledigt' },
     alert: {

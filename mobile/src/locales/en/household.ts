@@ -9,7 +9,7 @@ export const household = {
         'Up to five people, one board. You choose which rooms to share, and the rest stay on this device.',
       create: 'Create',
       join: 'Join',
-      price: 'Creating a household needs Plus. Joining one is free.',
+      price: 'Creating needs Plus. Joining is free.',
       offline: 'Create and Join need a connection to the server.',
       notSetUp: 'Sharing is not set up in this version of the app. Everything else works without it.',
     },
@@ -35,7 +35,7 @@ export const household = {
     },
     code: {
       title: 'Invite code',
-      hint: 'Anyone with this code can join, so keep it private.',
+      hint: 'Anyone with this code can join.',
       full: 'All five places are taken.',
       copy: 'Copy',
       share: 'Share',
@@ -92,6 +92,7 @@ export const household = {
     },
     assign: 'Assign',
     assignHint: 'Ask someone to do this task',
+    assignedTo: 'Assigned to',
     choose: 'Who should do it?',
     myself: 'I’ll do it',
     from: 'From %{name}',
@@ -99,6 +100,7 @@ export const household = {
     accept: 'Accept',
     reject: 'Reject',
     handBack: 'Hand back',
+    handBackTitle: 'Hand this task back?',
     withdraw: 'Withdraw',
     status: { pending: 'Pending', accepted: 'Accepted', rejected: 'Rejected', done: 'Done' },
     alert: {

@@ -39,7 +39,7 @@ export const household: Translation<typeof english> = {
     },
     code: {
       title: 'Código de invitación',
-      hint: 'Cualquiera con este código puede unirse, así que no lo difundas.',
+      hint: 'Cualquiera con este código puede unirse.',
       full: 'Las cinco plazas están ocupadas.',
       copy: 'Copiar',
       share: 'Compartir',
@@ -99,6 +99,7 @@ export const household: Translation<typeof english> = {
     },
     assign: 'Asignar',
     assignHint: 'Pide a alguien que haga esta tarea',
+    assignedTo: 'Asignada a',
     choose: '¿Quién se encarga?',
     myself: 'Lo hago yo',
     from: 'De %{name}',
@@ -106,6 +107,7 @@ export const household: Translation<typeof english> = {
     accept: 'Aceptar',
     reject: 'Rechazar',
     handBack: 'Devolver',
+    handBackTitle: '¿Devolver esta tarea?',
     withdraw: 'Retirar',
     status: { pending: 'Pendiente', accepted: 'Aceptada', rejected: 'Rechazada', done: 'Hecha' },
     alert: {

@@ -40,7 +40,7 @@ export const household: Translation<typeof english> = {
     },
     code: {
       title: 'Code d’invitation',
-      hint: 'Toute personne qui a ce code peut vous rejoindre : gardez-le entre vous.',
+      hint: 'Toute personne qui a ce code peut vous rejoindre.',
       full: 'Les cinq places sont prises.',
       copy: 'Copier',
       share: 'Partager',
@@ -100,6 +100,7 @@ export const household: Translation<typeof english> = {
     },
     assign: 'Attribuer',
     assignHint: 'Proposer cette tâche à quelqu’un',
+    assignedTo: 'Attribuée à',
     choose: 'Qui s’en charge ?',
     myself: 'Je m’en charge',
     from: 'De la part de %{name}',
@@ -107,6 +108,7 @@ export const household: Translation<typeof english> = {
     accept: 'Accepter',
     reject: 'Refuser',
     handBack: 'Rendre',
+    handBackTitle: 'Rendre cette tâche ?',
     withdraw: 'Retirer',
     status: { pending: 'En attente', accepted: 'Acceptée', rejected: 'Refusée', done: 'Terminée' },
     alert: {

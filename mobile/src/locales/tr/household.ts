@@ -38,7 +38,7 @@ export const household: Translation<typeof english> = {
     },
     code: {
       title: 'Davet kodu',
-      hint: 'Bu kodu bilen herkes katılabilir, o yüzden gizli tut.',
+      hint: 'Bu kodu bilen herkes katılabilir.',
       full: 'Beş yerin hepsi dolu.',
       copy: 'Kopyala',
       share: 'Paylaş',
@@ -95,6 +95,7 @@ export const household: Translation<typeof english> = {
     },
     assign: 'Ata',
     assignHint: 'Bu görevi birinden iste',
+    assignedTo: 'Atanan kişi',
     choose: 'Kim yapsın?',
     myself: 'Ben yaparım',
     from: 'Gönderen: %{name}',
@@ -102,6 +103,7 @@ export const household: Translation<typeof english> = {
     accept: 'Kabul et',
     reject: 'Reddet',
     handBack: 'Geri ver',
+    handBackTitle: 'Bu görev geri verilsin mi?',
     withdraw: 'Geri çek',
     status: { pending: 'Bekliyor', accepted: 'Kabul edildi', rejected: 'Reddedildi', done: 'Bitti' },
     alert: {
