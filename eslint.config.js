@@ -13,7 +13,7 @@ const forbid = (files, regex, message) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', '**/.expo', 'test-results', 'mobile/ios', 'mobile/android'] },
+  { ignores: ['dist', '**/.expo', 'test-results', 'mobile/ios', 'mobile/android', '**/dist'] },
   expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

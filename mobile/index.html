@@ -24,7 +24,7 @@
         outline-offset: -2px;
       }
     </style>
-    <script type="module" src="/index.ts"></script>
+    <script type="module" src="/index.web.ts"></script>
   </head>
   <body>
     <div id="root"></div>

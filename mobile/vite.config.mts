@@ -1,4 +1,5 @@
 import { transformAsync } from '@babel/core';
+import type { PluginItem } from '@babel/core';
 import { defineConfig } from 'vite';
 import type { Plugin } from 'vite';
 
@@ -7,40 +8,83 @@ import type { Plugin } from 'vite';
 
 const extensions = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
-/** expo-sqlite names its worker in a form that only Metro follows. */
-const sqliteWorker: Plugin = {
-  name: 'sqlite-worker',
-  enforce: 'pre',
-  transform: {
-    filter: { id: /expo-sqlite\/web\/(SQLiteModule|worker)\.ts$/ },
-    handler: (code) =>
-      code
-        .replace("new URL('./worker', window.location.href)", "new URL('./worker.ts', import.meta.url)")
-        .replace("wa-sqlite.wasm'", "wa-sqlite.wasm?url'"),
-  },
-};
-
-/** Animations find what they depend on through the closures that this Babel plugin records. */
-const worklets: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: /react-native-sortables\/|mobile\/src\//, code: /['"]worklet['"]|react-native-reanimated/ },
-    async handler(code, filename) {
-      const plugins = [['react-native-worklets/plugin', { omitNativeOnlyData: true }]];
-      const options = { filename, plugins, babelrc: false, configFile: false, envName: 'production' };
-      return (await transformAsync(code, { ...options, parserOpts: { plugins: ['jsx', 'typescript'] } }))
-        ?.code;
+/** Rewrites one line of a library, and fails the build if a new version no longer has it. */
+function rewrite(file: RegExp, line: string, replacement: string, preface = ''): Plugin {
+  return {
+    name: 'rewrite',
+    enforce: 'pre',
+    transform: {
+      filter: { id: file },
+      handler(code, id) {
+        if (!code.includes(line)) this.error(`${id} no longer holds ${line}`);
+        return preface + code.replace(line, replacement);
+      },
     },
-  },
+  };
+}
+
+const rewrites = (): Plugin[] => [
+  // expo-sqlite names its worker and its WebAssembly in forms that only Metro follows.
+  rewrite(
+    /expo-sqlite\/web\/SQLiteModule\.ts$/,
+    "'./worker', window.location.href",
+    "'./worker.ts', import.meta.url",
+  ),
+  rewrite(/expo-sqlite\/web\/worker\.ts$/, "wa-sqlite.wasm'", "wa-sqlite.wasm?url'"),
+];
+
+function babel(filter: { id?: RegExp; code: RegExp }, plugin: PluginItem): Plugin {
+  return {
+    name: 'babel',
+    transform: {
+      filter,
+      async handler(code, filename) {
+        const options = {
+          filename,
+          plugins: [plugin],
+          babelrc: false,
+          configFile: false,
+          envName: 'production',
+        };
+        return (await transformAsync(code, { ...options, parserOpts: { plugins: ['jsx'] } }))?.code;
+      },
+    },
+  };
+}
+
+/** Imports each part of react-native-web by itself, so that a chunk holds only the parts that it uses. */
+const deepImports = babel({ code: /from ['"]react-native['"]/ }, 'react-native-web');
+
+/** Animations find what they depend on through the closures that this records. */
+const worklets = babel(
+  { id: /react-native-sortables\/|mobile\/src\//, code: /['"]worklet['"]|react-native-reanimated/ },
+  ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+);
+
+/** The entry only starts the database. The app's code is fetched alongside it, and not after. */
+const preloadApp: Plugin = {
+  name: 'preload-app',
+  transformIndexHtml: (_, { bundle = {} }) =>
+    Object.values(bundle)
+      .flatMap((file) =>
+        file.type === 'chunk' && file.name === 'mount.web' ? [file.fileName, ...file.imports] : [],
+      )
+      .map((name) => ({
+        tag: 'link',
+        attrs: { rel: 'modulepreload', crossorigin: true, href: `/${name}` },
+        injectTo: 'head',
+      })),
 };
 
 export default defineConfig({
-  plugins: [sqliteWorker, worklets],
-  worker: { plugins: () => [sqliteWorker] },
+  plugins: [rewrites(), deepImports, worklets, preloadApp],
+  worker: { plugins: rewrites },
   resolve: {
     extensions,
     alias: {
       'react-native': 'react-native-web',
+      // All that the web needs of it, without Metro's runtime.
+      expo: 'expo-modules-core',
       // Paper names a 1.3 MB icon font that none of the components we use ever draws.
       '@expo/vector-icons/MaterialCommunityIcons': '@expo/vector-icons/Ionicons',
     },
@@ -62,7 +106,8 @@ export default defineConfig({
       shimMissingExports: true,
       // React Native packages ship code for server rendering and re-export types as values; neither matters here.
       onLog: (level, log, report) =>
-        /MODULE_LEVEL_DIRECTIVE|SHIMMED_EXPORT|EVAL|async_hooks/.test(`${log.code} ${log.message}`) || report(level, log),
+        /MODULE_LEVEL_DIRECTIVE|SHIMMED_EXPORT|EVAL|async_hooks/.test(`${log.code} ${log.message}`) ||
+        report(level, log),
     },
   },
 });

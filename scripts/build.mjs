@@ -50,7 +50,7 @@ async function buildServer() {
   });
 }
 
-const mobile = ['src', 'public', 'App.tsx', 'index.ts', 'index.html', 'vite.config.mts'].map(
+const mobile = ['src', 'public', 'App.tsx', 'index.web.ts', 'index.html', 'vite.config.mts'].map(
   (name) => `mobile/${name}`,
 );
 const inputs = ['package-lock.json', 'scripts/build.mjs', 'core/src', 'backend/src', ...mobile];

@@ -5,7 +5,7 @@ import type { TroubleKind } from './components/app/Trouble';
 import { loadPreferences } from './context/preferences';
 import { prepareShell } from './platform/shell';
 import { Board } from './storage/board';
-import { openExpoDriver } from './storage/expoDriver';
+import type { StartingDatabase } from './storage/expoDriver';
 import { OpenFailure } from './storage/failures';
 
 interface Launch {
@@ -15,19 +15,20 @@ interface Launch {
 
 export const useLaunch = create<Launch>(() => ({}));
 
-async function openBoard(): Promise<Board> {
-  const sql = await openExpoDriver(() => useLaunch.setState({ trouble: 'otherTab' }));
+async function openBoard({ driver, waiting }: StartingDatabase): Promise<Board> {
+  void waiting.then(() => useLaunch.setState({ trouble: 'otherTab' }));
+  const sql = await driver;
   // Hermes has no crypto of its own for uuid to use.
   const newId = (): string => v4({ random: getRandomValues(new Uint8Array(16)) });
   return Board.open({ sql, now: () => new Date(), newId });
 }
 
 /** Starts before React does. A database that will not open is reported and left as it is. */
-export async function launch(): Promise<void> {
+export async function launch(database: StartingDatabase): Promise<void> {
   // The app is still usable in English and the system's font.
   const surroundings = Promise.allSettled([loadPreferences(), prepareShell()]);
   try {
-    const board = await openBoard();
+    const board = await openBoard(database);
     await surroundings;
     useLaunch.setState({ board }, true);
   } catch (error) {

@@ -1,11 +1,11 @@
 import { SHIPPED_LANGUAGES } from '@hcs/core/languages';
 import type { Language } from '@hcs/core/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import type { Translate } from '../locales/types';
 import { englishWording, loadWording } from '../locales/wording';
 import type { Wording } from '../locales/wording';
+import { deviceLanguages } from '../platform/deviceLanguages';
 
 export interface Preferences {
   /** Null follows the device. */
@@ -25,7 +25,7 @@ export function useT(): Translate {
 }
 
 function deviceLanguage(): Language {
-  const wanted = getLocales().map((locale) => SHIPPED_LANGUAGES.find((code) => code === locale.languageCode));
+  const wanted = deviceLanguages().map((tag) => SHIPPED_LANGUAGES.find((code) => code === tag.split('-')[0]));
   return wanted.find(Boolean) ?? 'en';
 }
 

@@ -18,7 +18,9 @@ export interface Wording {
 }
 
 function wordingOf(language: Language, { messages, dates }: LanguagePack): Wording {
-  const i18n = new I18n({ [language]: messages }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would copy every message.
+  i18n.translations = { [language]: messages };
   // The stock version goes over the text once for each value, and so would fill in a placeholder typed into a task's name.
   i18n.interpolate = (_, message, values) =>
     message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));

@@ -1,14 +1,13 @@
 import { reloadAppAsync } from 'expo';
 import { loadAsync } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { Language } from '@hcs/core/languages';
 import { fontFiles } from '../theme/type';
 
 /** What a phone and a browser do differently around the app. `shell.web.ts` is the browser's side. */
 
 export async function prepareShell(): Promise<void> {
-  await Promise.all([preventAutoHideAsync(), loadAsync({ ...fontFiles, ...Ionicons.font })]);
+  await Promise.all([preventAutoHideAsync(), loadAsync(fontFiles)]);
 }
 
 export function showApp(_language: Language): void {

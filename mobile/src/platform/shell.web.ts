@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { useWording } from '../context/preferences';
 import { showToast } from '../context/toasts';
@@ -7,7 +6,7 @@ import type * as Phone from './shell';
 
 /** The browser swaps fonts in as they arrive, so nothing waits for them. */
 export const prepareShell: typeof Phone.prepareShell = () => {
-  loadAsync({ ...fontFiles, ...Ionicons.font }).catch(console.warn);
+  loadAsync(fontFiles).catch(console.warn);
   return Promise.resolve();
 };
 

@@ -3,7 +3,22 @@ import type { SQLiteStatement } from 'expo-sqlite';
 import { claimStorage } from './claimStorage';
 import type { SqlDriver, SqlValue } from './sql';
 
-export async function openExpoDriver(onWaiting: () => void): Promise<SqlDriver> {
+export interface StartingDatabase {
+  driver: Promise<SqlDriver>;
+  /** Resolves only if another tab has the database, and `driver` has to wait for it. */
+  waiting: Promise<void>;
+}
+
+export function startDatabase(): StartingDatabase {
+  let onWaiting = (): void => undefined;
+  const waiting = new Promise<void>((resolve) => (onWaiting = resolve));
+  const driver = openDriver(onWaiting);
+  // A failure is reported by whoever awaits the driver, which may be a moment from now.
+  driver.catch(() => undefined);
+  return { driver, waiting };
+}
+
+async function openDriver(onWaiting: () => void): Promise<SqlDriver> {
   await claimStorage(onWaiting);
   const database = await openDatabaseAsync('planner.db');
   // Each call crosses to another thread, so a statement is prepared only once.

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
-import { usePalette } from '../../theme/themed';
-import { inksOf } from './tones';
+import { StyleSheet, Text } from 'react-native';
+import { useInks } from './useInks';
 import type { Tone } from './tones';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;
@@ -12,7 +12,16 @@ interface Props {
   tone?: Tone;
 }
 
-/** Always decoration: the control around it carries the name. */
+/**
+ * Always decoration: the control around it carries the name. The library's own component is three deep and draws
+ * again when its font arrives, which a list of rows would pay for many times over.
+ */
 export function Icon({ name, size = 20, tone = 'text' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={inksOf(usePalette())[tone]} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, useInks()[tone], { fontSize: size }]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: 'Ionicons', userSelect: 'none' } });

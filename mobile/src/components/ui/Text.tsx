@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { TextProps } from 'react-native';
 import { styleScale } from '../../theme/textScale';
-import { themedStyles } from '../../theme/themed';
 import { mostScaleFor, typeStyles } from '../../theme/type';
 import type { TypeVariant } from '../../theme/type';
-import { inksOf } from './tones';
+import { useInks } from './useInks';
 import type { Tone } from './tones';
 
 interface Props extends TextProps {
@@ -24,7 +23,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const tones = useTones();
+  const tones = useInks();
   return (
     <NativeText
       role={level && 'heading'}
@@ -37,7 +36,3 @@ export function Text({
 }
 
 const styles = StyleSheet.create({ ...typeStyles, centred: { textAlign: 'center' } });
-
-const useTones = themedStyles((palette) =>
-  Object.fromEntries(Object.entries(inksOf(palette)).map(([tone, color]) => [tone, { color }])),
-);

@@ -2,14 +2,14 @@ import { agendaOf } from '@hcs/core/planner/agenda';
 import type { EnergyChip, RoomGroup } from '@hcs/core/planner/agenda';
 import type { PlannedRoom, PlannedTask } from '@hcs/core/planner/overview';
 import { searchBoard } from '@hcs/core/planner/search';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { EnergyChips } from '../../components/home/EnergyChips';
 import { HomeEmpty } from '../../components/home/HomeEmpty';
 import { HomeHeading } from '../../components/home/HomeHeading';
 import { SearchField } from '../../components/home/SearchField';
 import { Screen } from '../../components/layout/Screen';
-import { ScreenList } from '../../components/layout/ScreenList';
+import { SCREENFUL, ScreenList } from '../../components/layout/ScreenList';
 import { RoomRow } from '../../components/planner/RoomRow';
 import { TaskRow } from '../../components/planner/TaskRow';
 import { PlanNoticeCard } from '../../components/plus/PlanNoticeCard';
@@ -52,7 +52,8 @@ const NOTICES = (
 
 export function TodayScreen(): ReactElement {
   const t = useT();
-  const rooms = useBoardState((state) => state.overview.rooms);
+  // Home stays mounted under a session, whose Done must not wait for it to redraw.
+  const rooms = useDeferredValue(useBoardState((state) => state.overview.rooms));
   const [query, setQuery] = useState('');
   const [chip, setChip] = useState<EnergyChip | null>(null);
   const searching = query.trim() !== '';
@@ -62,6 +63,9 @@ export function TodayScreen(): ReactElement {
     () => linesOf(searching ? searchBoard(rooms, query) : agenda.groups),
     [searching, rooms, query, agenda],
   );
+  // A new filter draws the first screenful at once, and what lies below it after the frame.
+  const filter = `${chip} ${query}`;
+  const shown = useDeferredValue(filter) === filter ? lines : lines.slice(0, SCREENFUL);
   const { startable, hiddenCount } = agenda;
 
   return (
@@ -70,7 +74,7 @@ export function TodayScreen(): ReactElement {
       footer={!searching && startable.length > 0 && <StartBar tasks={startable} minutes={chip} />}
     >
       <ScreenList
-        data={lines}
+        data={shown}
         keyExtractor={keyOfLine}
         renderItem={renderLine}
         ListHeaderComponent={
