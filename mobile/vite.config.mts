@@ -104,6 +104,7 @@ export default defineConfig({
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       shimMissingExports: true,
+      checks: { bundlerTimings: false },
       // React Native packages ship code for server rendering and re-export types as values; neither matters here.
       onLog: (level, log, report) =>
         /MODULE_LEVEL_DIRECTIVE|SHIMMED_EXPORT|EVAL|async_hooks/.test(`${log.code} ${log.message}`) ||

@@ -30,6 +30,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, provide) => {
     const server = await startStandIn({ webDir: WEB_DIR });
     await provide(server);

@@ -29,7 +29,6 @@ export type ScreenTable<Routes> = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads route types from here.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it is merged into the library's interface.
     interface RootParamList extends RootRoutes {}

@@ -17,7 +17,6 @@ export function onDemand<Props extends object>(
   loaders.push(load);
   return function OnDemand(props: Props): ReactElement {
     const Loaded = useLoaded(load, null);
-    // eslint-disable-next-line react-hooks/static-components -- it is loaded once, not made during render.
     return Loaded ? <Loaded {...props} /> : <Backdrop />;
   };
 }
