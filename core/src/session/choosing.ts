@@ -26,10 +26,8 @@ export function fitInto(tasks: readonly PlannedTask[], minutes: number): Planned
   return chosen;
 }
 
-/** Room by room, opening with the shortest task because starting is the hard part. The rest keep their order. */
+/** Room by room, and in each the shortest first, because starting is the hard part. */
 export function inWorkingOrder(tasks: readonly PlannedTask[]): PlannedTask[] {
-  if (tasks.length === 0) return [];
-  const opener = tasks.reduce((best, next) => (next.task.minutes < best.task.minutes ? next : best));
-  const rest = tasks.filter((planned) => planned !== opener);
-  return [...groupBy([opener, ...rest], ({ room }) => room.id).values()].flat();
+  const shortestFirst = [...tasks].sort((a, b) => a.task.minutes - b.task.minutes);
+  return [...groupBy(shortestFirst, ({ room }) => room.id).values()].flat();
 }

@@ -4,7 +4,7 @@ import { afterSaying, momentOfTick, nextCue } from './moments';
 import {
   changeView,
   completeTask,
-  dismissDepartures,
+  dismissNotes,
   reopenTask,
   returnToSkipped,
   skipTask,
@@ -51,7 +51,7 @@ function moved(session: RunningSession, move: Move): RunningSession {
     case 'view':
       return changeView(session, move.view);
     case 'dismiss':
-      return dismissDepartures(session);
+      return dismissNotes(session);
   }
 }
 

@@ -4,7 +4,7 @@ import type { Work } from './work';
 
 // Each move returns the session itself when it does not apply, so a repeated or late tap changes nothing.
 
-function without(ids: readonly string[], unwanted: string): string[] {
+function without(ids: readonly string[], unwanted: string | null): string[] {
   return ids.filter((id) => id !== unwanted);
 }
 
@@ -63,6 +63,6 @@ export function changeView(session: RunningSession, view: SessionView): RunningS
   return returnToSkipped({ ...session, view });
 }
 
-export function dismissDepartures(session: RunningSession): RunningSession {
-  return { ...session, departures: {} };
+export function dismissNotes(session: RunningSession): RunningSession {
+  return { ...session, departures: {}, editedIds: without(session.editedIds, session.currentId) };
 }

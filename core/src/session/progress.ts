@@ -1,5 +1,6 @@
 import { sumOf } from '../collections';
 import type { QueuedTask, RunningSession, TaskTicks } from './model';
+import type { Work } from './work';
 
 const UNTOUCHED: TaskTicks = { ticked: [], takenBack: [] };
 
@@ -19,6 +20,10 @@ export function isUnfinished(session: RunningSession, taskId: string): boolean {
 export function unfinishedTasks(session: RunningSession): QueuedTask[] {
   const doneIds = new Set(session.done.map(({ taskId }) => taskId));
   return session.queue.filter(({ id }) => !doneIds.has(id));
+}
+
+export function isAllTicked(session: RunningSession, { planned, steps }: Work): boolean {
+  return steps.length > 0 && ticksOf(session, planned.task.id).ticked.length === steps.length;
 }
 
 export function stepsTickedIn(session: RunningSession): number {

@@ -118,10 +118,10 @@ export const lines: LineBook = {
     'Schön, dass du da bist.',
   ],
   taskDone: [
-    'Diese Aufgabe ist erledigt.',
+    'Geschafft. Hier kommt die nächste.',
     'Eine weniger auf der Liste.',
     'Erledigt. Nimm dir einen Moment.',
-    'Diese Aufgabe liegt hinter dir.',
+    'Eine Aufgabe liegt hinter dir.',
     'Fertig. Gute Arbeit.',
     'Dein Zuhause dankt es dir.',
     'Eine Sache weniger zu tun.',

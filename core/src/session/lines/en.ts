@@ -118,11 +118,11 @@ export const lines: LineBook = {
     'Nice to have you here.',
   ],
   taskDone: [
-    'That task is done.',
+    'One task done. Here’s the next.',
     'One off your list.',
     'Done. Take a moment if you like.',
     'That job is behind you.',
-    'Finished. Good work.',
+    'Good work. Here’s a fresh one.',
     'Your home is better for that.',
     'One less thing to do.',
     'That one’s wrapped up.',

@@ -118,7 +118,7 @@ export const lines: LineBook = {
     'Qué bien tenerte por aquí.',
   ],
   taskDone: [
-    'Tarea hecha.',
+    'Tarea hecha. Aquí va la siguiente.',
     'Una menos en tu lista.',
     'Hecho. Tómate un momento.',
     'Esa tarea ya quedó atrás.',

@@ -27,7 +27,10 @@ export interface LiveSession {
   failure: unknown;
 }
 
-function ended({ session, lineTurns }: LiveSession, abandoned: boolean): Partial<LiveSession> {
+function ended(
+  { session, lineTurns }: Pick<LiveSession, 'session' | 'lineTurns'>,
+  abandoned: boolean,
+): Partial<LiveSession> {
   const next = nextCue(lineTurns, momentOfEnding(session));
   return { ending: { cue: next.cue, abandoned }, lineTurns: next.lineTurns };
 }
@@ -66,18 +69,21 @@ export class SessionRunner {
 
   readonly findWork: FindWork = (taskId) => this.state.shelf.work.get(taskId);
 
-  /** Returns whether the move applied. Once the session has ended, only Undo does. */
+  /** Returns whether the move applied. After the end, Undo reopens the session and a forgotten Done still counts. */
   move(move: Move): boolean {
     const { session, lineTurns, ending } = this.state;
-    const reopens = move.kind === 'undo' && ending !== null && !isAbandoned(session, this.board.now());
-    if (!reopens && !this.stillRunning()) return false;
     const now = this.board.now();
+    const amends =
+      ending !== null && (move.kind === 'undo' || move.kind === 'done') && !isAbandoned(session, now);
+    if (!amends && !this.stillRunning()) return false;
     const outcome = play(session, lineTurns, move, now);
     if (!outcome) return false;
 
-    // The task may have been deleted while it was done.
+    // An undone task may have been deleted while it was done.
     const next = move.kind === 'undo' ? reconcile(outcome.session, this.findWork) : outcome.session;
-    this.publish({ ...outcome, session: next, ending: null }, writesBetween(session, next, now));
+    const still =
+      amends && move.kind === 'done' ? ended({ session: next, lineTurns }, false) : { ending: null };
+    this.publish({ ...outcome, session: next, ...still }, writesBetween(session, next, now));
     return true;
   }
 

@@ -182,6 +182,17 @@ test('what failed to save does not come back after Reset all data', async () => 
   expect(await tidyPaused(device.board)).toBeNull();
 });
 
+test('a forgotten Done counts from the ending, and the session stays ended', async () => {
+  const { device, ids, start, history } = await kitchenWith([{}]);
+  const runner = await start('checklist');
+  runner.finish();
+  markDone(runner, ids[0]);
+  await runner.save();
+  expect(runner.state.ending?.cue.moment).toBe('sessionDone');
+  expect(await history()).toMatchObject([{ tasks: [{ taskId: ids[0] }] }]);
+  expect(device.board.state.docs.session.running).toBeNull();
+});
+
 test('nothing starts when every task has gone', async () => {
   const { device } = await kitchenWith([]);
   expect(await startSession(device.board, [device.board.newId()], 'focus')).toBeNull();

@@ -4,7 +4,7 @@ import { useT } from '../../context/preferences';
 import { useLive } from '../../context/SessionContext';
 import { useFocusOnArrival } from '../../hooks/useFocusOnArrival';
 import { PageTitle } from '../layout/PageTitle';
-import { DepartureNote } from './DepartureNote';
+import { ChangesNote } from './ChangesNote';
 import { ProgressSegments } from './ProgressSegments';
 
 export function ChecklistHeading(): ReactElement {
@@ -18,7 +18,7 @@ export function ChecklistHeading(): ReactElement {
         <PageTitle eyebrow={t('common.tasks', { count: total })} title={t('session.title')} />
       </View>
       <ProgressSegments count={done} total={total} />
-      <DepartureNote />
+      <ChangesNote />
     </>
   );
 }

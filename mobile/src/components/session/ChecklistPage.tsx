@@ -19,6 +19,7 @@ export function ChecklistPage(): ReactElement {
   const t = useT();
   const { controls } = useSessionKit();
   const queue = useLive(({ session }) => session.queue);
+  const allDone = useLive(({ session }) => session.done.length === session.queue.length);
   return (
     <Screen
       scrolls={false}
@@ -26,7 +27,11 @@ export function ChecklistPage(): ReactElement {
       footer={
         <SessionFooter>
           <ChecklistStatus />
-          <Button label={t('session.finish')} onPress={() => controls.finish()} />
+          <Button
+            kind={allDone ? 'main' : 'outline'}
+            label={t('session.finish')}
+            onPress={() => controls.finish()}
+          />
         </SessionFooter>
       }
     >

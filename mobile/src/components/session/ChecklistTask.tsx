@@ -1,4 +1,4 @@
-import { isDone } from '@hcs/core/session/progress';
+import { isAllTicked, isDone } from '@hcs/core/session/progress';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,9 +11,10 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { ClashWarning } from './ClashWarning';
+import { Note } from './Note';
 import { Shield } from './Shield';
 import { StepChecks } from './StepChecks';
-import { TaskNotes } from './TaskNotes';
 import { whereAndHowLong } from './statusWords';
 
 /** A task with its steps, which folds to one line once it is done. */
@@ -29,6 +30,8 @@ export const ChecklistTask = memo(function ChecklistTask({
   const { controls } = useSessionKit();
   const work = useLive(({ shelf }) => shelf.work.get(taskId));
   const open = useLive(({ session }) => !isDone(session, taskId)) && work !== undefined;
+  const edited = useLive(({ session }) => session.editedIds.includes(taskId));
+  const ready = useLive(({ session }) => work !== undefined && isAllTicked(session, work));
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
@@ -46,7 +49,12 @@ export const ChecklistTask = memo(function ChecklistTask({
             )}
           </View>
         </View>
-        {open && <TaskNotes work={work} style={styles.notes} />}
+        {open && edited && (
+          <View style={styles.notes}>
+            <Note message={t('session.note.edited')} />
+          </View>
+        )}
+        {open && <ClashWarning work={work} style={styles.notes} />}
         {open && work.steps.length > 0 && (
           <View style={styles.steps}>
             <StepChecks taskId={taskId} steps={work.steps} />
@@ -54,7 +62,7 @@ export const ChecklistTask = memo(function ChecklistTask({
         )}
         {/* One button for both, so that the keyboard keeps its place when the card folds. */}
         <Button
-          kind={open ? 'outline' : 'plain'}
+          kind={open ? (ready ? 'main' : 'outline') : 'plain'}
           label={t(open ? 'session.done' : 'common.undo')}
           accessibilityHint={name}
           onPress={() => (open ? controls.done(work) : controls.undo(taskId))}

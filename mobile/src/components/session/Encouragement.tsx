@@ -27,18 +27,14 @@ export function Encouragement(): ReactElement {
 
   const tone = praise ? 'green' : 'second';
   return (
-    <View
-      role="status"
-      accessible
-      style={[styles.card, cramped && styles.cramped, praise && styles.praising]}
-    >
+    <View style={[styles.card, cramped && styles.cramped, praise && styles.praising]}>
       {!cramped && (
         <Pop on={praise}>
           <Icon name="leaf" tone={tone} size={24} />
         </Pop>
       )}
-      <View style={styles.words}>
-        <Text variant={cramped ? 'smallStrong' : 'bodyStrong'} tone={tone}>
+      <View role="status" accessible style={styles.words}>
+        <Text variant={cramped ? 'smallStrong' : 'subheading'} tone={tone}>
           {line}
         </Text>
         <Text variant={cramped ? 'caption' : 'small'} tone="second">
@@ -57,7 +53,7 @@ function heightFor(line: TypeVariant, count: TypeVariant, padding: number): numb
 
 const useStyles = themedStyles((palette) => ({
   card: {
-    minHeight: heightFor('bodyStrong', 'small', space.xs),
+    minHeight: heightFor('subheading', 'small', space.xs),
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -74,5 +70,5 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.sm,
   },
   praising: { borderColor: palette.accent, backgroundColor: palette.greenPalest },
-  words: { flex: 1 },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 }));

@@ -8,13 +8,14 @@ import { useLive, useSessionKit } from '../../context/SessionContext';
 import { useFocusOnArrival } from '../../hooks/useFocusOnArrival';
 import { useStreak } from '../../hooks/useStreak';
 import { size, space } from '../../theme/metrics';
+import { StreakPill } from '../planner/StreakPill';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
-import { Pill } from '../ui/Pill';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { DepartureNote } from './DepartureNote';
+import { ChangesNote } from './ChangesNote';
 import { EndingFigures } from './EndingFigures';
+import { ForgottenDone } from './ForgottenDone';
 import { Note } from './Note';
 import { ScoreChange } from './ScoreChange';
 
@@ -31,21 +32,17 @@ export function EndingSummary({ ending }: { ending: NonNullable<LiveSession['end
 
   return (
     <View style={styles.summary}>
-      <View style={styles.top}>
+      <View style={[styles.top, session.done.length === 0 && styles.alone]}>
         <IconTile name={session.done.length > 0 ? 'sparkles' : 'leaf'} large />
         <View role="status" {...arrival}>
           <Text variant="title" level={1} centred>
             {lineFor(lines, ending.cue)}
           </Text>
         </View>
-        <View style={styles.streak}>
-          {streak > 0 && (
-            <Pill large tone="safety" icon="flame" label={t('common.streak', { count: streak })} />
-          )}
-        </View>
+        <View style={styles.streak}>{streak > 0 && <StreakPill />}</View>
       </View>
-      {ending.abandoned && <Note message={t('session.note.abandoned')} />}
-      <DepartureNote />
+      {ending.abandoned ? <Note message={t('session.note.abandoned')} /> : <ForgottenDone />}
+      <ChangesNote />
       <EndingFigures session={session} />
       {cleaned.length > 0 && (
         <Section title={t('session.ending.scores')}>
@@ -68,6 +65,7 @@ export function EndingSummary({ ending }: { ending: NonNullable<LiveSession['end
 const styles = StyleSheet.create({
   summary: { gap: space.md },
   top: { alignItems: 'center', gap: space.sm, paddingTop: space.xl },
+  alone: { paddingTop: '25%' },
   // The streak arrives with the save, a moment after the page.
   streak: { minHeight: size.tile, maxWidth: '100%' },
 });

@@ -2,7 +2,9 @@ import { placeOf } from '@hcs/core/session/progress';
 import type { ReactElement } from 'react';
 import { useT } from '../../context/preferences';
 import { useLive } from '../../context/SessionContext';
+import { useCramped } from '../../hooks/useCramped';
 import { Screen } from '../layout/Screen';
+import { ChangesNote } from './ChangesNote';
 import { Encouragement } from './Encouragement';
 import { FocusButtons } from './FocusButtons';
 import { FocusTask } from './FocusTask';
@@ -12,6 +14,7 @@ import { SkippedOffer } from './SkippedOffer';
 
 export function FocusPage(): ReactElement {
   const t = useT();
+  const cramped = useCramped();
   const work = useLive(({ session, shelf }) => shelf.work.get(session.currentId ?? ''));
   const place = useLive(({ session }) => placeOf(session, session.currentId ?? ''));
   const total = useLive(({ session }) => session.queue.length);
@@ -23,6 +26,8 @@ export function FocusPage(): ReactElement {
       header={<SessionBar place={t('session.place', { place, total })} withFinish />}
       footer={
         <SessionFooter>
+          {/* Down here a note pushes no step from under a finger. Large text leaves no room, so it scrolls. */}
+          {!cramped && <ChangesNote />}
           <Encouragement />
           <FocusButtons work={work} />
         </SessionFooter>

@@ -7,13 +7,14 @@ import { useFocusOnArrival } from '../../hooks/useFocusOnArrival';
 import { useKeptInView } from '../../hooks/useKeptInView';
 import { size, space } from '../../theme/metrics';
 import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { Eyebrow } from '../ui/Eyebrow';
 import { Text } from '../ui/Text';
-import { DepartureNote } from './DepartureNote';
+import { ChangesNote } from './ChangesNote';
+import { ClashWarning } from './ClashWarning';
 import { whereAndHowLong } from './statusWords';
 import { StepChecks } from './StepChecks';
 import { StepProgress } from './StepProgress';
-import { TaskNotes } from './TaskNotes';
 import { UndoLast } from './UndoLast';
 
 /** The one task on screen. Give it the task's id as its key, so that each task starts at the top. */
@@ -48,16 +49,18 @@ export function FocusTask({ work }: { work: Work }): ReactElement {
       <ScrollView {...scrollProps}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {cramped && heading}
-          <DepartureNote />
-          <TaskNotes work={work} />
+          {cramped && <ChangesNote />}
+          <ClashWarning work={work} />
           {work.steps.length > 0 ? (
             <Card>
               <StepChecks taskId={task.id} steps={work.steps} reveal={reveal} />
             </Card>
           ) : (
-            <Card padded>
-              <Text tone="second">{t('session.noSteps')}</Text>
-            </Card>
+            <EmptyState
+              icon="hand-left-outline"
+              title={t('session.noSteps.title')}
+              message={t('session.noSteps.message')}
+            />
           )}
         </View>
       </ScrollView>

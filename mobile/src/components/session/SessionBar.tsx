@@ -23,6 +23,8 @@ export function SessionBar({ place, withFinish }: Props): ReactElement {
   const cramped = useCramped();
   const { controls } = useSessionKit();
   const focused = useLive(({ session }) => session.view === 'focus');
+  const viewLabel = t(focused ? 'session.toChecklist' : 'session.toFocus');
+  const changeView = (): void => controls.changeView(focused ? 'checklist' : 'focus');
   const finish = (): void => controls.finish();
 
   return (
@@ -31,12 +33,22 @@ export function SessionBar({ place, withFinish }: Props): ReactElement {
       onLeave={goHome}
       action={
         <View style={styles.actions}>
-          <IconButton
-            icon={focused ? 'list' : 'scan-outline'}
-            tone="green"
-            label={t(focused ? 'session.toChecklist' : 'session.toFocus')}
-            onPress={() => controls.changeView(focused ? 'checklist' : 'focus')}
-          />
+          {focused || cramped ? (
+            <IconButton
+              icon={focused ? 'list' : 'leaf-outline'}
+              tone="green"
+              label={viewLabel}
+              onPress={changeView}
+            />
+          ) : (
+            <Button
+              kind="plain"
+              icon="leaf-outline"
+              label={t('settings.focusMode')}
+              aria-label={viewLabel}
+              onPress={changeView}
+            />
+          )}
           {withFinish && (
             <View>
               {cramped ? (
@@ -59,4 +71,6 @@ export function SessionBar({ place, withFinish }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+});

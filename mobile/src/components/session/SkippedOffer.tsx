@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { CardSlice } from '../ui/CardSlice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { DepartureNote } from './DepartureNote';
+import { ChangesNote } from './ChangesNote';
 import { SessionBar } from './SessionBar';
 import { SessionFooter } from './SessionFooter';
 import { tasksDoneWords, whereAndHowLong } from './statusWords';
@@ -53,7 +53,7 @@ export function SkippedOffer(): ReactElement {
             <Text tone="second" style={styles.message}>
               {t('session.offer.message')}
             </Text>
-            <DepartureNote />
+            <ChangesNote />
           </>
         }
         ListFooterComponent={<UndoLast />}

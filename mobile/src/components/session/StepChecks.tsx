@@ -25,7 +25,8 @@ export function StepChecks({ taskId, steps, reveal }: Props): ReactElement {
           ticked={ticked.includes(step.id)}
           next={step.id === nextId}
           divided={index > 0}
-          reveal={reveal}
+          // A task not yet begun opens at its name and warnings, however large the text.
+          reveal={ticked.length > 0 ? reveal : undefined}
         />
       ))}
     </>

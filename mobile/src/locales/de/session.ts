@@ -39,7 +39,10 @@ export const session: Translation<typeof english> = {
     toChecklist: 'Als Checkliste zeigen',
     toFocus: 'Im Fokusmodus zeigen',
     nextStep: 'Nächster Schritt',
-    noSteps: 'Diese Aufgabe hat keine Schritte. Mach sie auf deine Art.',
+    noSteps: {
+      title: 'Ganz auf deine Art',
+      message: 'Diese Aufgabe hat keine Schritte.',
+    },
     say: {
       ready: 'Hake ab, was du geschafft hast.',
       tapDone: 'Tippe am Ende auf Erledigt.',
@@ -63,9 +66,9 @@ export const session: Translation<typeof english> = {
       },
     },
     offer: {
-      title: { one: 'Eine Aufgabe ausgelassen', other: '%{count} Aufgaben ausgelassen' },
-      message: 'Du kannst weitermachen oder es dabei belassen. Beides ist in Ordnung.',
-      accept: 'Weitermachen',
+      title: { one: 'Noch einmal zurück?', other: 'Noch einmal zurück?' },
+      message: 'Du kannst Ausgelassenes nachholen oder es dabei belassen. Beides ist in Ordnung.',
+      accept: 'Nachholen',
     },
     note: {
       edited: 'Diese Aufgabe wurde bearbeitet. Du siehst die neue Fassung.',
@@ -90,6 +93,8 @@ export const session: Translation<typeof english> = {
       scores: 'Punktzahl der Räume',
       scoreChange: '%{room}: vorher %{before} Punkte, jetzt %{after}',
       done: 'Das hast du geschafft',
+      allTicked: 'Bei „%{name}“ ist jeder Schritt abgehakt.',
+      countIt: 'Als erledigt zählen',
       home: 'Zur Startseite',
     },
   },

@@ -33,7 +33,10 @@ export const session = {
     toChecklist: 'Show as a checklist',
     toFocus: 'Show in Focus Mode',
     nextStep: 'Next step',
-    noSteps: 'This task has no steps. Do it your way.',
+    noSteps: {
+      title: 'Do it your way',
+      message: 'This task has no steps.',
+    },
     say: {
       ready: 'Tick each step as you go.',
       tapDone: 'Tap Done when you’ve finished.',
@@ -57,7 +60,7 @@ export const session = {
       },
     },
     offer: {
-      title: { one: 'You skipped one task', other: 'You skipped %{count} tasks' },
+      title: { one: 'Back to the skipped task?', other: 'Back to the skipped tasks?' },
       message: 'Have another go, or leave it there. Either is fine.',
       accept: 'Have another go',
     },
@@ -83,6 +86,8 @@ export const session = {
       scores: 'Room scores',
       scoreChange: '%{room}: score %{before} before, %{after} now',
       done: 'What you did',
+      allTicked: 'Every step of “%{name}” is ticked.',
+      countIt: 'Count it as done',
       home: 'Back to Home',
     },
   },

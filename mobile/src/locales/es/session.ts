@@ -36,7 +36,10 @@ export const session: Translation<typeof english> = {
     toChecklist: 'Ver como lista',
     toFocus: 'Ver en Modo enfoque',
     nextStep: 'Siguiente paso',
-    noSteps: 'Esta tarea no tiene pasos. Hazla a tu manera.',
+    noSteps: {
+      title: 'Hazla a tu manera',
+      message: 'Esta tarea no tiene pasos.',
+    },
     say: {
       ready: 'Marca cada paso al hacerlo.',
       tapDone: 'Toca Hecho cuando termines.',
@@ -60,7 +63,7 @@ export const session: Translation<typeof english> = {
       },
     },
     offer: {
-      title: { one: 'Saltaste una tarea', other: 'Saltaste %{count} tareas' },
+      title: { one: '¿Volvemos a la que saltaste?', other: '¿Volvemos a las que saltaste?' },
       message: 'Puedes intentarlo ahora o dejarlo aquí. Las dos cosas están bien.',
       accept: 'Intentarlo ahora',
     },
@@ -86,6 +89,8 @@ export const session: Translation<typeof english> = {
       scores: 'Puntuación de los espacios',
       scoreChange: '%{room}: puntuación de %{before} antes, %{after} ahora',
       done: 'Lo que hiciste',
+      allTicked: 'Todos los pasos de «%{name}» están marcados.',
+      countIt: 'Darla por hecha',
       home: 'Volver al inicio',
     },
   },

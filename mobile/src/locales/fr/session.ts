@@ -36,7 +36,10 @@ export const session: Translation<typeof english> = {
     toChecklist: 'Afficher en liste',
     toFocus: 'Afficher en Mode concentration',
     nextStep: 'Étape suivante',
-    noSteps: 'Cette tâche n’a pas d’étapes. Faites à votre façon.',
+    noSteps: {
+      title: 'Faites à votre façon',
+      message: 'Cette tâche n’a pas d’étapes.',
+    },
     say: {
       ready: 'Cochez au fur et à mesure.',
       tapDone: 'Touchez Terminé à la fin.',
@@ -60,7 +63,7 @@ export const session: Translation<typeof english> = {
       },
     },
     offer: {
-      title: { one: 'Vous avez passé une tâche', other: 'Vous avez passé %{count} tâches' },
+      title: { one: 'Revenir à la tâche passée ?', other: 'Revenir aux tâches passées ?' },
       message: 'Vous pouvez y revenir ou en rester là. Les deux se valent.',
       accept: 'Y revenir',
     },
@@ -87,6 +90,8 @@ export const session: Translation<typeof english> = {
       scores: 'Scores des pièces',
       scoreChange: '%{room} : score de %{before} avant, %{after} maintenant',
       done: 'Ce que vous avez fait',
+      allTicked: 'Toutes les étapes de « %{name} » sont cochées.',
+      countIt: 'La compter comme faite',
       home: 'Retour à l’accueil',
     },
   },

@@ -36,7 +36,10 @@ export const session: Translation<typeof english> = {
     toChecklist: 'Liste olarak göster',
     toFocus: 'Odak Modunda göster',
     nextStep: 'Sıradaki adım',
-    noSteps: 'Bu görevin adımı yok. Bildiğin gibi yap.',
+    noSteps: {
+      title: 'Bildiğin gibi yap',
+      message: 'Bu görevin adımı yok.',
+    },
     say: {
       ready: 'Yaptıkça adımları işaretle.',
       tapDone: 'Bitirince Bitti’ye dokun.',
@@ -60,7 +63,7 @@ export const session: Translation<typeof english> = {
       },
     },
     offer: {
-      title: { one: 'Bir görevi atladın', other: '%{count} görevi atladın' },
+      title: { one: 'Atlanan göreve dönelim mi?', other: 'Atlanan görevlere dönelim mi?' },
       message: 'İstersen yeniden dene, istersen burada bırak. İkisi de olur.',
       accept: 'Yeniden dene',
     },
@@ -86,6 +89,8 @@ export const session: Translation<typeof english> = {
       scores: 'Oda puanları',
       scoreChange: '%{room}: puan önce %{before}, şimdi %{after}',
       done: 'Yaptıkların',
+      allTicked: '“%{name}” görevinin bütün adımları işaretli.',
+      countIt: 'Bitmiş say',
       home: 'Ana sayfaya dön',
     },
   },

@@ -62,7 +62,7 @@ export function ChooseWorkScreen({ navigation }: ScreenProps<'ChooseWork'>): Rea
               {t(offered.length > 0 ? 'session.choose.none' : 'session.choose.nothingDue')}
             </Text>
           )}
-          <StartButton tasks={chosen} open={() => navigation.navigate('Session')} />
+          <StartButton tasks={chosen} open={() => navigation.replace('Session')} />
         </>
       }
     >
