@@ -246,6 +246,7 @@ test('tasks edited and deleted during a pause are met with a plain note', async 
   await button(page, 'Edit').click();
   await page.getByRole('textbox', { name: 'Step 1' }).fill('Drain it');
   await button(page, 'Save').click();
+  await expect(title(page)).toHaveText('Sink');
   await button(page, /^Back$/).click();
 
   await enterSession(page, 'Resume');
