@@ -76,6 +76,7 @@ describe('locked steps', () => {
 
   it('tells what a hazard would add', () => {
     expect(stepsAddedBy('fridge', ['appliance'])).toEqual(['fridgeOn']);
+    expect(stepsAddedBy('pods', ['bleach'])).toEqual(['storePods']);
     expect(stepsAddedBy('product', ['bleach'])).toEqual([]);
   });
 });

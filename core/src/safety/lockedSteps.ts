@@ -19,32 +19,37 @@ export interface LockedSteps {
   after: LockedStep[];
 }
 
-function neededSteps(hazards: readonly HazardKey[]): Map<StepKey, HazardKey[]> {
-  const needed = new Map<StepKey, HazardKey[]>();
-  const need = (key: StepKey, causes: readonly HazardKey[]): void => {
-    needed.set(key, [...(needed.get(key) ?? []), ...causes]);
-  };
-  const fold = (parts: readonly StepKey[], into: StepKey): void => {
-    for (const part of parts) {
-      need(into, needed.get(part) ?? []);
-      needed.delete(part);
-    }
-  };
+/** Each step with the hazards that call for it. */
+type Needs = Map<StepKey, HazardKey[]>;
 
+function need(needs: Needs, key: StepKey, causes: readonly HazardKey[]): void {
+  needs.set(key, [...(needs.get(key) ?? []), ...causes]);
+}
+
+function fold(needs: Needs, parts: readonly StepKey[], into: StepKey): void {
+  for (const part of parts) {
+    need(needs, into, needs.get(part) ?? []);
+    needs.delete(part);
+  }
+}
+
+function neededSteps(hazards: readonly HazardKey[]): Needs {
+  const needs: Needs = new Map();
   for (const hazard of hazards) {
-    for (const key of HAZARDS[hazard].steps) need(key, [hazard]);
+    for (const key of HAZARDS[hazard].steps) need(needs, key, [hazard]);
   }
-  for (const key of [...needed.keys()]) fold(STANDS_IN_FOR[key] ?? [], key);
-  for (const { key, parts } of JOINED_STEPS) {
-    if (needed.size > READABLE_STEP_COUNT && parts.every((part) => needed.has(part))) fold(parts, key);
-  }
-  return needed;
+  for (const key of [...needs.keys()]) fold(needs, STANDS_IN_FOR[key] ?? [], key);
+  return needs;
 }
 
 /** The same on every device and on the server, whatever the language. */
 export function lockedStepsOf(task: Pick<Task, 'id' | 'hazards'>): LockedSteps {
   const hazards = hazardKeysOf(task.hazards);
   const needed = neededSteps(hazards);
+  for (const { key, parts } of JOINED_STEPS) {
+    if (needed.size > READABLE_STEP_COUNT && parts.every((part) => needed.has(part)))
+      fold(needed, parts, key);
+  }
   const inOrder = (keys: readonly StepKey[]): LockedStep[] =>
     keys
       .filter((key) => needed.has(key))
@@ -56,7 +61,7 @@ export function lockedStepsOf(task: Pick<Task, 'id' | 'hazards'>): LockedSteps {
   return { before: inOrder(STEPS_BEFORE), after: inOrder(STEPS_AFTER) };
 }
 
-/** The steps that would be new on a task with the `present` hazards, in the order in which they are done. */
+/** The warnings that would be new on a task with the `present` hazards, in order and before any are joined. */
 export function stepsAddedBy(hazard: HazardKey, present: readonly string[]): StepKey[] {
   const before = neededSteps(hazardKeysOf(present));
   const after = neededSteps(hazardKeysOf([...present, hazard]));

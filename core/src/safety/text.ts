@@ -9,6 +9,7 @@ export interface SafetyText {
   clashes: Record<BleachFoe, { title: string; between: string }>;
   betweenAdvice: string;
   within: string;
+  forTasks: string;
   quoted: string;
   andMore: string;
 }

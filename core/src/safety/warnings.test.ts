@@ -12,7 +12,7 @@ describe('the reminder', () => {
   it('names both tasks of a clash and says what to do between them', () => {
     expect(reminderItems([kettle, bed, toilet], en)[0]).toMatchObject({
       title: 'Bleach and descaler must not meet',
-      body: 'There may be bleach in “Toilet”, and an acid in “Kettle”. Rinse well, change cloths and let air in between them.',
+      body: 'There may be bleach in “Toilet”, and an acid in “Kettle”. Between them, rinse well, change cloths and let air in.',
     });
   });
 

@@ -81,7 +81,7 @@ export function reminderItems(tasks: readonly RiskyTask[], text: SafetyText): Wa
     const { reminder } = HAZARDS[key];
     if (!reminder || alreadySaid.has(key)) return [];
     const affected = tasks.filter(({ hazards }) => hazardKeysOf(hazards).includes(key));
-    const body = `${text.steps[reminder]}.\n${nameList(affected, text)}`;
+    const body = `${text.steps[reminder]}.\n${fill(text.forTasks, { tasks: nameList(affected, text) })}`;
     return [{ key, kind: 'hazard', title: text.hazards[key].name, body }];
   });
   return [...clashes.map((clash) => describeClash(clash, text)), ...hazardItems].slice(

@@ -1,25 +1,34 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
+import { radius } from '../../theme/metrics';
+import { themedStyles } from '../../theme/themed';
 import type { IconName } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Tap } from '../ui/Tap';
-import type { TintedTone } from '../ui/tones';
 
 interface Props {
   label: string;
   /** What a screen reader says, which also tells what a tap does. */
   spoken: string;
   icon: IconName;
-  tone?: TintedTone;
+  tone?: 'safety' | 'green';
   onPress: () => void;
 }
 
 export function HazardChip({ label, spoken, icon, tone = 'safety', onPress }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <Tap aria-label={spoken} onPress={onPress} style={styles.target}>
-      <Pill large label={label} icon={icon} tone={tone} />
+      <View style={[styles.edge, styles[tone]]}>
+        <Pill large label={label} icon={icon} tone={tone} />
+      </View>
     </Tap>
   );
 }
 
-const styles = StyleSheet.create({ target: { justifyContent: 'center', maxWidth: '100%' } });
+const useStyles = themedStyles((palette) => ({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  edge: { borderWidth: 1, borderRadius: radius.card + 1 },
+  safety: { borderColor: palette.safetyTint },
+  green: { borderColor: palette.greenText },
+}));

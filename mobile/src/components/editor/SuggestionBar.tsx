@@ -2,8 +2,9 @@ import type { HazardId } from '@hcs/core/safety/hazards';
 import type { SafetyText } from '@hcs/core/safety/text';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useT } from '../../context/preferences';
+import { useCramped } from '../../hooks/useCramped';
 import { space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
 import { Card } from '../ui/Card';
@@ -23,7 +24,9 @@ export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): Re
   const t = useT();
   const styles = useStyles();
   const title = t('hazards.suggested');
-  const names = hazards.map((hazard) => text.hazards[hazard].name).join(', ');
+  // The form must keep most of the room above the keyboard. The next one shows when one is added.
+  const shown = hazards.slice(0, useCramped() ? 1 : 2);
+  const names = shown.map((hazard) => text.hazards[hazard].name).join(', ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}: ${names}`), [title, names]);
 
   return (
@@ -33,13 +36,8 @@ export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): Re
           <Text variant="captionStrong" tone="safety" style={styles.title}>
             {title}
           </Text>
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.chips}
-          >
-            {hazards.map((hazard) => (
+          <View style={styles.chips}>
+            {shown.map((hazard) => (
               <HazardChip
                 key={hazard}
                 label={text.hazards[hazard].name}
@@ -48,7 +46,7 @@ export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): Re
                 onPress={() => onChoose(hazard)}
               />
             ))}
-          </ScrollView>
+          </View>
         </View>
         <IconButton icon="close" tone="second" label={t('hazards.dismiss')} onPress={onDismiss} />
       </View>
@@ -61,5 +59,5 @@ const useStyles = themedStyles((palette) => ({
   bar: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xxs },
   words: { flex: 1, paddingTop: space.xs, paddingBottom: space.xxs },
   title: { paddingLeft: space.md },
-  chips: { gap: space.xs, paddingLeft: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingLeft: space.sm },
 }));

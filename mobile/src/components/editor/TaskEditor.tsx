@@ -14,6 +14,8 @@ import type { OpenedTask } from '../../actions/taskEdits';
 import { useBoard, useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
 import { useAction } from '../../hooks/useAction';
+import { useCramped } from '../../hooks/useCramped';
+import { PageTitle } from '../layout/PageTitle';
 import { Screen } from '../layout/Screen';
 import { TopBar } from '../layout/TopBar';
 import { ReadOnlyNote } from '../planner/ReadOnlyNote';
@@ -40,10 +42,13 @@ interface Props {
 
 export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
   const t = useT();
+  const cramped = useCramped();
   const board = useBoard();
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const { run } = useAction();
+  // A second tap can land after the write and before the screen has gone.
+  const saved = useRef(false);
   const [opened, setOpened] = useState(initial);
   const [picking, setPicking] = useState<{ initial?: HazardId } | null>(null);
   const readOnly = useBoardState(({ overview }) => overview.access.readOnlyRoomIds.has(roomId));
@@ -57,16 +62,17 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
   const hazards = unionOfHazards(task?.hazards ?? [], form.hazards);
   const suggestions = useHazardSuggestions({ ...form, hazards }, openedForm);
   const shown = { id: task?.id ?? '', name: form.name.trim() || t('editor.newTitle'), hazards };
+  const title = t(opened ? 'editor.editTitle' : 'editor.newTitle');
   const { before, after } = lockedStepsOf(shown);
 
-  const save = async (): Promise<void> => {
+  const save = (): void => {
     const values = state.submit();
-    if (
-      values &&
-      (await run(() => (opened ? saveTask(board, opened, values) : createTask(board, roomId, values))))
-    ) {
+    if (!values || saved.current) return;
+    void run(async () => {
+      await (opened ? saveTask(board, opened, values) : createTask(board, roomId, values));
+      saved.current = true;
       leave(CommonActions.goBack());
-    }
+    });
   };
   const pick = (hazard?: HazardId): void => {
     Keyboard.dismiss();
@@ -82,8 +88,8 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
       scrollRef={scrollRef}
       header={
         <TopBar
-          title={t(opened ? 'editor.editTitle' : 'editor.newTitle')}
-          action={<Button kind="plain" label={t('common.save')} onPress={() => void save()} />}
+          title={cramped ? undefined : title}
+          action={<Button kind="plain" label={t('common.save')} onPress={save} />}
         />
       }
       footer={
@@ -97,6 +103,7 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
         )
       }
     >
+      {cramped && <PageTitle title={title} />}
       {readOnly && <ReadOnlyNote />}
       <TaskFields state={state} roomId={roomId} task={opened?.task} />
       <HazardChips

@@ -2,8 +2,8 @@ import { reminderItems } from '@hcs/core/safety/warnings';
 import type { RiskyTask } from '@hcs/core/safety/warnings';
 import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
+import { useCramped } from '../../hooks/useCramped';
 import { PageTitle } from '../layout/PageTitle';
 import { Screen } from '../layout/Screen';
 import { TopBar } from '../layout/TopBar';
@@ -33,6 +33,7 @@ interface Props {
 
 export function SafetyReminder({ tasks, onConfirm, onClose }: Props): ReactElement {
   const t = useT();
+  const cramped = useCramped();
   const text = useSafetyText();
   const particular = useMemo(() => (text ? reminderItems(tasks, text) : []), [tasks, text]);
   const [settled, setSettled] = useState(false);
@@ -42,11 +43,18 @@ export function SafetyReminder({ tasks, onConfirm, onClose }: Props): ReactEleme
     return () => clearTimeout(timer);
   }, []);
 
+  const ending = (
+    <>
+      <Text variant="caption" tone="second">
+        {t('reminder.disclaimer')}
+      </Text>
+      <Button label={t('reminder.confirm')} disabled={!settled || !text} onPress={onConfirm} />
+    </>
+  );
+
+  // With large text a fixed footer would leave little room, and would invite a tap before the warnings were in view.
   return (
-    <Screen
-      header={<TopBar closes onLeave={onClose} />}
-      footer={<Button label={t('reminder.confirm')} disabled={!settled || !text} onPress={onConfirm} />}
-    >
+    <Screen header={<TopBar closes onLeave={onClose} />} footer={!cramped && ending}>
       <PageTitle title={t('reminder.title')} />
       <Card>
         {POINTS.map(([point, icon]) => (
@@ -63,11 +71,7 @@ export function SafetyReminder({ tasks, onConfirm, onClose }: Props): ReactEleme
           <WarningCard warnings={particular} />
         </Section>
       )}
-      <Text variant="caption" tone="second" style={styles.disclaimer}>
-        {t('reminder.disclaimer')}
-      </Text>
+      {cramped && ending}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ disclaimer: { marginTop: 'auto' } });
