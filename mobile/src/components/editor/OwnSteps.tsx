@@ -27,8 +27,8 @@ interface Props {
 
 export function OwnSteps({ state, scrollRef }: Props): ReactElement {
   const t = useT();
-  // The editor's first frame never waits for dragging, to load or to mount.
-  const dragging = useDeferredValue(useLoaded(loadDragging, null) ?? null, null);
+  // Deferred, so that mounting it does not hold up typing in the fields above.
+  const dragging = useDeferredValue(useLoaded(loadDragging, null));
   const [added, setAdded] = useState(0);
   const [menuFor, setMenuFor] = useState<string | null>(null);
   const { steps } = state.form;

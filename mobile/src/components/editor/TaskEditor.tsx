@@ -5,7 +5,7 @@ import { lockedStepsOf } from '@hcs/core/safety/lockedSteps';
 import type { SafetyText } from '@hcs/core/safety/text';
 import { clashesAmong, describeClash } from '@hcs/core/safety/warnings';
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { ScrollView } from 'react-native';
@@ -51,6 +51,8 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
   const saved = useRef(false);
   const [opened, setOpened] = useState(initial);
   const [picking, setPicking] = useState<{ initial?: HazardId } | null>(null);
+  // The fields fill the first screenful, so the rest follows a frame later.
+  const pastFirstFrame = useDeferredValue(true, false);
   const readOnly = useBoardState(({ overview }) => overview.access.readOnlyRoomIds.has(roomId));
   // A housemate may add a hazard while this is open, and it is locked here at once.
   const task = useBoardState(({ tasks }) => opened && (tasks.get(opened.task.id) ?? opened.task));
@@ -106,27 +108,31 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
       {cramped && <PageTitle title={title} />}
       {readOnly && <ReadOnlyNote />}
       <TaskFields state={state} roomId={roomId} task={opened?.task} />
-      <HazardChips
-        hazards={hazards}
-        saved={task?.hazards ?? []}
-        text={text}
-        onAdd={() => pick()}
-        onRemove={(hazard) => change({ hazards: form.hazards.filter((other) => other !== hazard) })}
-      />
-      <WarningCard warnings={clashesAmong([shown]).map((clash) => describeClash(clash, text))} />
-      <LockedStepGroup title={t('safety.before')} steps={before} text={text} />
-      <OwnSteps state={state} scrollRef={scrollRef} />
-      <LockedStepGroup title={t('safety.after')} steps={after} text={text} />
-      {opened && task && (
-        <SavedTaskActions
-          task={task}
-          steps={form.steps}
-          onReset={(steps) => {
-            setOpened({ ...opened, steps });
-            change({ steps });
-          }}
-          onDeleted={leaveDeleted}
-        />
+      {pastFirstFrame && (
+        <>
+          <HazardChips
+            hazards={hazards}
+            saved={task?.hazards ?? []}
+            text={text}
+            onAdd={() => pick()}
+            onRemove={(hazard) => change({ hazards: form.hazards.filter((other) => other !== hazard) })}
+          />
+          <WarningCard warnings={clashesAmong([shown]).map((clash) => describeClash(clash, text))} />
+          <LockedStepGroup title={t('safety.before')} steps={before} text={text} />
+          <OwnSteps state={state} scrollRef={scrollRef} />
+          <LockedStepGroup title={t('safety.after')} steps={after} text={text} />
+          {opened && task && (
+            <SavedTaskActions
+              task={task}
+              steps={form.steps}
+              onReset={(steps) => {
+                setOpened({ ...opened, steps });
+                change({ steps });
+              }}
+              onDeleted={leaveDeleted}
+            />
+          )}
+        </>
       )}
       {picking && (
         <HazardSheet
