@@ -67,6 +67,10 @@ export async function pointerOf(page: Page, kind: 'mouse' | 'touch'): Promise<Po
 
 /** Presses on `from` and moves to the height of `to`, a frame at a time. The caller lets go. */
 export async function carry(pointer: Pointer, from: Locator, to: Locator | number) {
+  // The list takes no touch until it has measured its rows and placed them itself.
+  await expect(
+    group(from.page(), 'Your steps').locator('[style*="position: absolute"]').first(),
+  ).toBeAttached();
   // Waits until the row has stopped moving.
   await from.hover({ trial: true });
   const start = (await from.boundingBox())!;

@@ -8,8 +8,8 @@ import { Tap } from '../ui/Tap';
 
 interface Props {
   label: string;
-  /** What a screen reader says, which also tells what a tap does. */
-  spoken: string;
+  /** What a screen reader says, where the icon tells something that the label does not. */
+  spoken?: string;
   icon: IconName;
   tone?: 'safety' | 'green';
   onPress: () => void;

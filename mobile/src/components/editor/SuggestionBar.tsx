@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useCramped } from '../../hooks/useCramped';
-import { space } from '../../theme/metrics';
+import { size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -23,32 +23,36 @@ interface Props {
 export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const cramped = useCramped();
   const title = t('hazards.suggested');
   // The form must keep most of the room above the keyboard. The next one shows when one is added.
-  const shown = hazards.slice(0, useCramped() ? 1 : 2);
+  const shown = hazards.slice(0, cramped ? 1 : 2);
   const names = shown.map((hazard) => text.hazards[hazard].name).join(', ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}: ${names}`), [title, names]);
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <View style={styles.bar}>
-        <View aria-live="polite" style={styles.words}>
-          <Text variant="captionStrong" tone="safety" style={styles.title}>
-            {title}
-          </Text>
-          <View style={styles.chips}>
-            {shown.map((hazard) => (
-              <HazardChip
-                key={hazard}
-                label={text.hazards[hazard].name}
-                spoken={text.hazards[hazard].name}
-                icon="add"
-                onPress={() => onChoose(hazard)}
-              />
-            ))}
-          </View>
+      <View aria-live="polite" style={styles.bar}>
+        <Text variant="captionStrong" tone="safety" style={styles.title}>
+          {title}
+        </Text>
+        <View style={[styles.chips, !cramped && styles.besideClose]}>
+          {shown.map((hazard) => (
+            <HazardChip
+              key={hazard}
+              label={text.hazards[hazard].name}
+              icon="add"
+              onPress={() => onChoose(hazard)}
+            />
+          ))}
         </View>
-        <IconButton icon="close" tone="second" label={t('hazards.dismiss')} onPress={onDismiss} />
+        <IconButton
+          icon="close"
+          tone="second"
+          label={t('hazards.dismiss')}
+          onPress={onDismiss}
+          style={styles.close}
+        />
       </View>
     </Card>
   );
@@ -56,8 +60,9 @@ export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): Re
 
 const useStyles = themedStyles((palette) => ({
   card: { borderColor: palette.amber },
-  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xxs },
-  words: { flex: 1, paddingTop: space.xs, paddingBottom: space.xxs },
-  title: { paddingLeft: space.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingLeft: space.sm },
+  bar: { paddingTop: space.sm, paddingBottom: space.xxs },
+  title: { paddingLeft: space.md, paddingRight: size.target },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingHorizontal: space.sm },
+  besideClose: { paddingRight: size.target },
+  close: { position: 'absolute', top: 0, right: 0 },
 }));

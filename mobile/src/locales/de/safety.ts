@@ -44,7 +44,7 @@ export const safety: Translation<typeof english> = {
     addHazard: 'Gefahr hinzufügen',
     locked: '%{name}, gesperrt',
     remove: '%{name} entfernen',
-    suggested: 'Passende Sicherheitsschritte',
+    suggested: 'Für mehr Sicherheit',
     dismiss: 'Vorschläge ausblenden',
     pickTitle: 'Was ist dabei?',
     likely: 'Wahrscheinlich',
