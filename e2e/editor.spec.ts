@@ -61,6 +61,23 @@ test('steps can be written, reworded and moved with the keyboard alone', async (
   await expectRows(page, ['Part Two', 'Three', 'One']);
 });
 
+test('a step of many lines can be dragged past a short one at either end', async ({ open }) => {
+  const [upper, lower] = ['Upper', 'Lower'].map(
+    (shelf) => `${shelf} shelf: ${'wipe both sides well, '.repeat(5)}dry`,
+  );
+  const page = await open({ seed: withSteps('First', upper, lower, 'Last') });
+  const mouse = await pointerOf(page, 'mouse');
+  await editFromHome(page, 'Dust the shelf');
+  await button(page, 'Delete task').scrollIntoViewIfNeeded();
+
+  await carry(mouse, handles(page).nth(1), page.getByRole('heading', { name: 'Your steps' }));
+  await mouse.up();
+  await expect(field(page, 'Step 1')).toHaveValue(upper);
+  await carry(mouse, handles(page).nth(2), button(page, 'Add step'));
+  await mouse.up();
+  await expect(field(page, 'Step 4')).toHaveValue(lower);
+});
+
 test('the form scrolls while a step is held at its edge', async ({ open }) => {
   const steps = Array.from({ length: 20 }, (_, index) => `Shelf ${index}`);
   const page = await open({ seed: withSteps(...steps), hasTouch: true });

@@ -24,6 +24,8 @@ export async function editAgain(page: Page) {
 export async function save(page: Page) {
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(field(page, 'Minutes')).toHaveCount(0);
+  // The address follows a moment later, and a reload before then would open the editor again.
+  await expect(page).not.toHaveURL(/\/edit/);
 }
 
 /** Every row of the three groups as the eye meets them, top to bottom. A locked one is just "locked". */
@@ -78,7 +80,7 @@ export async function carry(pointer: Pointer, from: Locator, to: Locator | numbe
   const end = typeof to === 'number' ? { y: to, height: 0 } : (await to.boundingBox())!;
   await pointer.down(x, y);
   for (let frame = 1; frame <= 20; frame++) {
-    await from.page().evaluate(() => new Promise(requestAnimationFrame));
     await pointer.move(x, y + ((end.y + end.height / 2 - y) * frame) / 20);
+    await from.page().evaluate(() => new Promise(requestAnimationFrame));
   }
 }

@@ -41,7 +41,8 @@ export function DraggableSteps({ ids, scrollRef, onMove }: Props): ReactElement 
       customHandle
       overDrag="none"
       scrollableRef={scrollable}
-      autoScrollMaxOverscroll={0}
+      // The middle of a tall row, held inside the group, could never reach a short row at either end.
+      reorderTriggerOrigin="touch"
       dragActivationDelay={0}
       dragActivationFailOffset={Number.MAX_SAFE_INTEGER}
       enableActiveItemSnap={false}
