@@ -12,3 +12,7 @@ jest.mock(
 );
 // The background services have tests of their own, and their timers would outlive a test.
 jest.mock('../src/components/app/AfterFirstPaint', () => ({ AfterFirstPaint: () => null }));
+// jest-expo has no mock of Android's notification channels.
+jest.mock('expo-notifications/build/setNotificationChannelAsync', () => ({
+  setNotificationChannelAsync: jest.fn(),
+}));
