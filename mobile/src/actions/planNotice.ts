@@ -1,11 +1,4 @@
-import type { PlanNotice } from '@hcs/core/plan/notice';
 import type { Board } from '../storage/board';
-
-declare module '../storage/docs' {
-  interface Docs {
-    planNotice?: PlanNotice | null;
-  }
-}
 
 export function dismissPlanNotice(board: Board): Promise<void> {
   return board.write((draft) => draft.setDoc('planNotice', null));

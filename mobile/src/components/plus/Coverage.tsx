@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../context/preferences';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { AlreadyBoughtSheet } from './AlreadyBoughtSheet';
+
+interface Props {
+  shareable: boolean;
+  onRestore: () => void;
+}
+
+/** Whom the chosen product covers, as the store reports it. */
+export function Coverage({ shareable, onRestore }: Props): ReactElement {
+  const t = useT();
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <Text variant="small" tone="second" centred>
+        {t(shareable ? 'paywall.coversFamily' : 'paywall.coversYou')}
+      </Text>
+      {shareable && (
+        <Button
+          kind="plain"
+          label={t('alreadyBought.title')}
+          onPress={() => setOpen(true)}
+          style={styles.link}
+        />
+      )}
+      {open && <AlreadyBoughtSheet onRestore={onRestore} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'center', maxWidth: '100%' } });

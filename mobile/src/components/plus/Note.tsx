@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { radius, space } from '../../theme/metrics';
+import { themedStyles } from '../../theme/themed';
+import { Icon } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface Props {
+  icon: IconName;
+  title?: string;
+  message: string;
+}
+
+/** Something about the plan that needs attention. It is read out when it appears. */
+export function Note({ icon, title, message }: Props): ReactElement {
+  const styles = useStyles();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View role="alert" style={styles.note}>
+      <Icon name={icon} tone="safety" />
+      <View style={styles.words}>
+        {title ? (
+          <Text variant="smallStrong" tone="safety">
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="small">{message}</Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  note: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: palette.safetyTint,
+    backgroundColor: palette.safetyRow,
+  },
+  words: { flex: 1 },
+}));
