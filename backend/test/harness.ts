@@ -1,12 +1,15 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Room, Task } from '@hcs/core/records/model';
 import type { ServerOptions } from '../src/server';
 import { Device } from './device';
 import { startCluster, USE_POSTGRES } from './postgres';
 import type { Cluster } from './postgres';
 import { aRoom, aTask, at } from './records';
+import { bundleServer, startProcess } from './serverProcess';
+import type { ServerProcess } from './serverProcess';
 import { startStandIn } from './standIn';
 import type { StandIn } from './standIn';
 
@@ -101,4 +104,29 @@ export function onEachDatabase(define: (setting: Setting) => void): void {
   describeOnPostgres('on PostgreSQL', (cluster) =>
     defineOn(async () => ({ url: await cluster().createDatabase() })),
   );
+}
+
+/** Starts the bundled server as a process of its own. Any that a test leaves running are killed after it. */
+export function temporaryProcesses(): (settings: Record<string, string>) => Promise<ServerProcess> {
+  const folder = temporaryFolders();
+  const running: ServerProcess[] = [];
+  let script: string;
+  beforeAll(() => void (script = bundleServer(folder())));
+  afterEach(async () => void (await Promise.all(running.splice(0).map(({ stop }) => stop('SIGKILL')))));
+  return async (settings) => {
+    const server = await startProcess(script, { DATA_DIR: folder(), ...settings });
+    running.push(server);
+    return server;
+  };
+}
+
+/** Tries until it works, as a client does while a server recovers. */
+export async function eventually<T>(attempt: () => Promise<T>, triesLeft = 600): Promise<T> {
+  try {
+    return await attempt();
+  } catch (error) {
+    if (triesLeft === 0) throw error;
+    await pause(50);
+    return eventually(attempt, triesLeft - 1);
+  }
 }
