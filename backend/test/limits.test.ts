@@ -85,14 +85,15 @@ describe('with the heap capped at 128 MB', () => {
   test('input past each limit is refused by name, eight at a time, and the server lives on', async () => {
     const { ana, room, task } = await cappedHome();
     const batchOf = (...changes) => JSON.stringify({ changes });
-    const depth = 900_000;
+    const depth = 140_000;
     const cases = [
       ['/sync', batchOf('x'.repeat(SYNC_LIMITS.bodyBytes)), 413, /larger than 2097152 bytes/],
-      ['/sync', `{"changes":[${'0,'.repeat(1_000_000)}0]}`, 413, /at most 500 changes/],
+      ['/sync', `{"changes":[${'0,'.repeat(500)}0]}`, 413, /at most 500 changes/],
+      ['/sync', `{"changes":[${'{},'.repeat(600_000)}0]}`, 413, /more than 150000 values/],
       ['/sync', batchOf({ ...task, name: 'x'.repeat(2_000_000) }), 400, /name: tooLong/],
       ['/sync', batchOf({ ...task, name: `e${'\u0301\u0316'.repeat(400_000)}` }), 400, /name: tooLong/],
-      ['/sync', batchOf({ ...task, firstSteps: Array(900_000).fill(0) }), 400, /firstSteps: too many/],
-      ['/sync', batchOf(...Array(300).fill(aShift(room, { catchUp: Array(2000).fill({}) }))), 400, /catchUp/],
+      ['/sync', batchOf({ ...task, firstSteps: Array(140_000).fill(0) }), 400, /firstSteps: too many/],
+      ['/sync', batchOf(...Array(35).fill(aShift(room, { catchUp: Array(2000).fill({}) }))), 400, /catchUp/],
       ['/sync', `{"changes":[${'['.repeat(depth)}${']'.repeat(depth)}]}`, 400, /type/],
       ['/sync', '{"changes":[', 400, /not valid JSON/],
       ['/households', JSON.stringify({ displayName: 'x'.repeat(21) }), 400, /displayName: tooLong/],

@@ -20,6 +20,19 @@ export interface Guards {
 
 const MINUTE_MS = 60_000;
 const SMALL_BODY_BYTES = 8192;
+/** A full body of real records has about half as many. */
+const MOST_JSON_VALUES = 150_000;
+const [OPENS_OBJECT, OPENS_LIST, COMMA] = Buffer.from('{[,');
+
+/** Once parsed, a body of nothing but `{},` takes twenty times its size, so values are counted first. */
+function refuseDense(body: Buffer): void {
+  if (body.length <= MOST_JSON_VALUES) return;
+  let values = 0;
+  for (const byte of body) if (byte === COMMA || byte === OPENS_OBJECT || byte === OPENS_LIST) values += 1;
+  if (values > MOST_JSON_VALUES) {
+    throw new ApiError('tooLarge', `The body holds more than ${MOST_JSON_VALUES} values`);
+  }
+}
 
 export function callerOf(response: Response): Caller {
   return response.locals.caller as Caller;
@@ -69,6 +82,6 @@ export function createGuards(context: Context): Guards {
       limiter('tooManyWrongCodes', { ...onlyWrongCodes, limit: limits.wrongCodesPerAddress }),
     ],
     smallBody: express.json({ limit: SMALL_BODY_BYTES }),
-    batchBody: express.json({ limit: SYNC_LIMITS.bodyBytes }),
+    batchBody: express.json({ limit: SYNC_LIMITS.bodyBytes, verify: (_, __, body) => refuseDense(body) }),
   };
 }
