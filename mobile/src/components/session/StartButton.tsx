@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { pickToStart } from '../../context/pickedWork';
 import { useT } from '../../context/preferences';
+import { useCramped } from '../../hooks/useCramped';
 import { Button } from '../ui/Button';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 /** "Start · 3 tasks, 30 min". */
 export function StartButton({ tasks, open, style }: Props): ReactElement {
   const t = useT();
+  const cramped = useCramped();
   const detail = `${t('common.tasks', { count: tasks.length })}, ${t('common.minutes', { count: minutesOf(tasks) })}`;
   const start = (): void => {
     pickToStart(tasks);
@@ -23,7 +25,7 @@ export function StartButton({ tasks, open, style }: Props): ReactElement {
   };
   return (
     <Button
-      icon="play"
+      icon={cramped ? undefined : 'play'}
       label={t('session.start')}
       detail={tasks.length > 0 ? detail : undefined}
       disabled={tasks.length === 0}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useSessionKit } from '../../context/SessionContext';
 import { size, space } from '../../theme/metrics';
+import { textScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/themed';
 import { Icon } from '../ui/Icon';
 import { Mark } from '../ui/Mark';
@@ -69,7 +70,8 @@ const useStyles = themedStyles((palette) => ({
   row: {
     minHeight: size.row + space.xs,
     flexDirection: 'row',
-    alignItems: 'center',
+    // In large text a row can be taller than the window, and its box must show with its first line.
+    alignItems: textScale > 1.3 ? 'flex-start' : 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -79,6 +81,6 @@ const useStyles = themedStyles((palette) => ({
   next: { backgroundColor: palette.greenPalest },
   locked: { backgroundColor: palette.safetyRow },
   marker: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 5, backgroundColor: palette.accent },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   ticked: { textDecorationLine: 'line-through' },
 }));

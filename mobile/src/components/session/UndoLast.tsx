@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useLive, useSessionKit } from '../../context/SessionContext';
 import { Button } from '../ui/Button';
@@ -11,7 +11,7 @@ export function UndoLast(): ReactElement | null {
   const taskId = useLive(({ session }) => session.done.at(-1)?.taskId);
   if (!taskId) return null;
   return (
-    <View>
+    <View style={styles.holder}>
       <Button
         kind="plain"
         icon="arrow-undo"
@@ -22,3 +22,5 @@ export function UndoLast(): ReactElement | null {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ holder: { maxWidth: '100%' } });

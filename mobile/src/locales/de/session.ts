@@ -35,7 +35,7 @@ export const session: Translation<typeof english> = {
     done: 'Erledigt',
     skip: 'Auslassen',
     finish: 'Beenden',
-    undoLast: 'Letzte zurücknehmen',
+    undoLast: 'Rückgängig',
     toChecklist: 'Als Checkliste zeigen',
     toFocus: 'Im Fokusmodus zeigen',
     nextStep: 'Nächster Schritt',
@@ -53,7 +53,7 @@ export const session: Translation<typeof english> = {
     },
     prompt: {
       doneTitle: { one: 'Hast du daran gedacht?', other: 'Hast du daran gedacht?' },
-      doneMessage: 'Sicherheitsschritte sind einen zweiten Blick wert.',
+      doneMessage: 'Sicherheit ist einen zweiten Blick wert.',
       leaveTitle: { one: 'Eins noch, bevor du gehst', other: 'Noch kurz, bevor du gehst' },
       leaveMessage: 'Der Rest kann warten. Deine Haken bleiben.',
       finishMessage: 'Der Rest hat Zeit bis zum nächsten Mal.',
