@@ -165,3 +165,25 @@ test('deleting asks, then leaves the pages of the task', async ({ open }) => {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await expect(button(page, 'Dust the shelf')).toHaveCount(0);
 });
+
+test('a custom interval opens the Paywall, and after a purchase carries on with what was typed', async ({
+  open,
+}) => {
+  const page = await open({ seed: withSteps('One') });
+  await editFromHome(page, 'Dust the shelf');
+  await field(page, 'Name').fill('Dust everything');
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('radio', { name: 'Weekly' })).toBeChecked();
+
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await button(page, 'Start 7-day free trial').click();
+  await field(page, 'Repeat every').fill('53');
+  await page.getByRole('radio', { name: 'Weeks', exact: true }).click();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Repeat every')).toHaveAccessibleDescription('Enter a number from 1 to 52.');
+  await field(page, 'Repeat every').fill('6');
+  await save(page);
+  await expect(page.getByRole('heading', { name: 'Dust everything' })).toBeVisible();
+  await expect(text(page, 'Every 6 weeks')).toBeVisible();
+});
