@@ -92,4 +92,8 @@ tour('custom intervals and the reminder', async ({ open, t, language, look }) =>
   await page.goto(path);
   await toTop(button(page, t('frequency.everyWeeks', { count: 6 })));
   await look(page, 'editor-interval-lapsed');
+  await button(page, t('frequency.everyWeeks', { count: 6 })).click();
+  await button(page, t('paywall.startTrial', { days: 7 })).click();
+  await toTop(page.getByRole('textbox', { name: t('editor.every') }));
+  await look(page, 'editor-interval');
 });
