@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../context/preferences';
+import { space } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { AlreadyBoughtSheet } from './AlreadyBoughtSheet';
@@ -17,7 +18,7 @@ export function Coverage({ shareable, onRestore }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <View>
-      <Text variant="small" tone="second" centred>
+      <Text variant="small" tone="second" centred style={styles.line}>
         {t(shareable ? 'paywall.coversFamily' : 'paywall.coversYou')}
       </Text>
       {shareable && (
@@ -33,4 +34,7 @@ export function Coverage({ shareable, onRestore }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'center', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: space.xl },
+  link: { alignSelf: 'center', maxWidth: '100%' },
+});

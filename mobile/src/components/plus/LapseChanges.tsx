@@ -27,7 +27,7 @@ export function LapseChanges({ vacation }: Props): ReactElement | null {
   if (vacation)
     points.push({
       icon: 'airplane-outline',
-      text: `${t('planNotice.vacation')} ${describeShift(vacation, t)}`,
+      text: `${t('planNotice.vacation')} ${describeShift(vacation, t)}`.trim(),
     });
   if (ownsHousehold) points.push({ icon: 'home-outline', text: t('planNotice.household') });
   return points.length > 0 ? <Points variant="small" points={points} /> : null;

@@ -37,6 +37,9 @@ export function PlanNoticeCard(): ReactElement | null {
         {reason ? `${reason} ${t('planNotice.nothingDeleted')}` : t('standing.family.message')}
       </Text>
       {lapsed && <LapseChanges vacation={notice.vacation} />}
+      {lapsed && notice.vacation && (
+        <Button kind="plain" label={t('vacation.plan')} onPress={() => navigation.navigate('CatchUp')} />
+      )}
       <ButtonPair>
         <Button
           kind="outline"

@@ -197,7 +197,6 @@ export const plus: Translation<typeof english> = {
       one: 'Pausierte Termine sind %{count} Tag später.',
       other: 'Pausierte Termine sind %{count} Tage später.',
     },
-    notMoved: 'Die Pause endete am Tag ihres Beginns.',
     spread: 'Überfälliges ist auf diese Tage verteilt, das Älteste zuerst.',
     nothingToCatchUp: 'Es gibt nichts aufzuholen.',
   },

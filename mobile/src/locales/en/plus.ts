@@ -102,7 +102,7 @@ export const plus = {
     plusAdds: 'Plus adds',
     subscription: 'Your subscription',
     manage: 'Manage subscription',
-    manageHint: 'Cancel or change payment in the store',
+    manageHint: 'Cancel or change how you pay',
     toLifetime: 'Switch to Lifetime',
     lifetimeWarning:
       'Buying Lifetime does not end your subscription. Cancel it in the store, or it will go on being charged.',
@@ -164,7 +164,7 @@ export const plus = {
   },
   vacation: {
     title: 'Vacation Mode',
-    hint: 'Pause due dates while you are away',
+    hint: 'Pause dates while you are away',
     start: 'Start Vacation Mode',
     startShort: 'Start',
     end: 'End Vacation Mode',
@@ -185,14 +185,13 @@ export const plus = {
       one: 'Paused dates moved %{count} day later.',
       other: 'Paused dates moved %{count} days later.',
     },
-    notMoved: 'It ended on the day it began.',
     spread: 'What was overdue is spread over these days, oldest first.',
     nothingToCatchUp: 'There is nothing to catch up on.',
   },
   legal: { title: 'About', Terms: 'Terms', Privacy: 'Privacy' },
   testStore: {
     title: 'Test store',
-    hint: 'Try family sharing. No money is charged',
+    hint: 'Try family sharing for free',
     intro:
       'A pretend app store on this device. Buy as one person, then sign in as a relative and watch Plus arrive.',
     appSees: 'What the app sees now',

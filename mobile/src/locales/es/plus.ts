@@ -202,7 +202,6 @@ export const plus: Translation<typeof english> = {
       one: 'Las fechas en pausa se han aplazado %{count} día.',
       other: 'Las fechas en pausa se han aplazado %{count} días.',
     },
-    notMoved: 'Terminó el mismo día en que empezó.',
     spread: 'Lo que iba con retraso se reparte en estos días, empezando por lo más antiguo.',
     nothingToCatchUp: 'No hay nada atrasado.',
   },

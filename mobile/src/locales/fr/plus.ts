@@ -201,7 +201,6 @@ export const plus: Translation<typeof english> = {
       one: 'Les échéances suspendues sont décalées de %{count} jour.',
       other: 'Les échéances suspendues sont décalées de %{count} jours.',
     },
-    notMoved: 'La pause a commencé et fini le même jour.',
     spread: 'Les tâches en retard sont réparties sur ces jours, les plus anciennes d’abord.',
     nothingToCatchUp: 'Il n’y a rien à rattraper.',
   },

@@ -184,7 +184,6 @@ export const plus: Translation<typeof english> = {
       one: 'Duraklatılan tarihler %{count} gün ertelendi.',
       other: 'Duraklatılan tarihler %{count} gün ertelendi.',
     },
-    notMoved: 'Başladığı gün sona erdi.',
     spread: 'Gecikmiş görevler en eskisinden başlayarak bu günlere yayıldı.',
     nothingToCatchUp: 'Telafi edilecek bir şey yok.',
   },

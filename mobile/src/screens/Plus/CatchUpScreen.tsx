@@ -37,7 +37,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElem
           <EmptyState
             icon="sunny-outline"
             title={t('vacation.welcomeBack')}
-            message={justEnded ? `${describeShift(justEnded, t)} ${outlook}` : outlook}
+            message={justEnded ? `${describeShift(justEnded, t)} ${outlook}`.trim() : outlook}
           />
         }
       />
