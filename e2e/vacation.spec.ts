@@ -1,12 +1,14 @@
 import type { Page } from '@playwright/test';
 import { button, expect, goToTab, test, text, travelTo } from './support/app';
+import { createHousehold, joinHousehold } from './support/household';
 import { bigHome, openSetting, storeAfter, withPlus } from './support/plus';
 import { doneDaysAgo } from './support/seeds';
 
-async function goAway(page: Page) {
+async function goAway(page: Page, who?: string) {
   await goToTab(page, 'Settings');
   await expect(button(page, /Your plan Plus/)).toBeVisible();
   await button(page, 'Start Vacation Mode').click();
+  if (who) await page.getByRole('radio', { name: who }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Start' }).click();
   await goToTab(page, 'Home');
   await expect(text(page, 'Vacation Mode is on')).toBeVisible();
@@ -54,4 +56,23 @@ test('an expiry while the app is open ends the vacation with its shift', async (
   await page.clock.fastForward(7 * 24 * 3_600_000);
   await expect(text(page, 'Vacation Mode has ended. Paused dates moved 7 days later.')).toBeVisible();
   await expect(text(page, 'Vacation Mode is on')).toBeHidden();
+});
+
+test('in a household, only "Everyone" moves a housemate’s shared tasks', async ({ open }) => {
+  const owner = await open({ seed: bigHome, prepare: withPlus });
+  const housemate = await open({ seed: async () => {} });
+  await joinHousehold(housemate, 'Sam', await createHousehold(owner, 'Alex', ['Kitchen']));
+  await goToTab(housemate, 'Home');
+  await expect(button(housemate, /Sweep the kitchen.*16 days overdue/)).toBeVisible();
+
+  await goAway(owner, 'Only me');
+  await expect(button(owner, /Sweep the kitchen.*16 days overdue/)).toBeVisible();
+  await expect(button(owner, /Sweep the bathroom.*Paused/)).toBeVisible();
+  await button(owner, 'End Vacation Mode').click();
+  await expect(button(owner, /Sweep/)).toHaveText([/bathroom/, /bedroom/, /study/, /attic/]);
+  await button(owner, 'Go to Home').click();
+
+  await goAway(owner, 'Everyone');
+  await button(owner, 'End Vacation Mode').click();
+  await expect(text(housemate, 'Sweep the kitchen · Due tomorrow')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { button, expect, goToTab, text } from '../support/app';
+import { createHousehold } from '../support/household';
 import { bigHome, openSetting, storeAfter } from '../support/plus';
 import { smallHome } from '../support/seeds';
 import { tour } from '../support/tour';
@@ -59,6 +60,7 @@ tour('Your plan', async ({ open, t, look }) => {
 
 tour('a vacation and a lapse', async ({ open, t, look }) => {
   const page = await open({ seed: bigHome, prepare: storeAfter('yearly', HOUR, SAM) });
+  await createHousehold(page, 'Sam', ['Kitchen'], t);
   await openSetting(page, t('vacation.start'), t('tabs.Settings'));
   await look(page, 'plus-vacation-start');
   await page

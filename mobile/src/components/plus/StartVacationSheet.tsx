@@ -22,7 +22,9 @@ export function StartVacationSheet({ onClose }: Props): ReactElement {
   const board = useBoard();
   const { run } = useAction();
   const inHousehold = useBoardState((state) => state.docs.household !== null);
-  const [away, setAway] = useState<ActiveVacation['away']>('everyone');
+  const [answer, setAway] = useState<ActiveVacation['away']>('everyone');
+  // Someone who was never asked, and joins a household while away, must not move its dates.
+  const away = inHousehold ? answer : 'onlyMe';
 
   return (
     <ConfirmSheet

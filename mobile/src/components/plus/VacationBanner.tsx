@@ -12,6 +12,7 @@ export function VacationBanner(): ReactElement | null {
   const cramped = useCramped();
   const end = useEndVacation();
   const vacation = useBoardState((state) => state.docs.vacation);
+  const inHousehold = useBoardState((state) => state.docs.household !== null);
   if (!vacation) return null;
 
   const day = formatDay(vacation.from);
@@ -23,9 +24,12 @@ export function VacationBanner(): ReactElement | null {
       <Row
         icon="airplane"
         title={t('vacation.on')}
-        subtitle={t(vacation.away === 'onlyMe' ? 'vacation.privatePausedSince' : 'vacation.pausedSince', {
-          day,
-        })}
+        subtitle={t(
+          inHousehold && vacation.away === 'onlyMe' ? 'vacation.privatePausedSince' : 'vacation.pausedSince',
+          {
+            day,
+          },
+        )}
         trailing={cramped ? null : button}
       />
       {cramped && button}
