@@ -13,6 +13,7 @@ import { tidyPaused } from './paused';
 import { SessionRunner } from './runner';
 import { saverFor } from './saver';
 import { EMPTY_SHELF, stockShelf } from './workShelf';
+import type { WorkShelf } from './workShelf';
 import { recordWrite } from './writes';
 
 /** Those of the tasks that still exist and are not read-only, in the order in which a session takes them. */
@@ -35,17 +36,24 @@ export function tasksAhead(board: Board, startIds: readonly string[] | null): Ta
   return unfinishedTasks(running).flatMap(({ id }) => board.state.tasks.get(id) ?? []);
 }
 
+/** Reads the steps while the reminder is being read, so that a session of hundreds of tasks opens at once. */
+export function stockEarly(board: Board, startIds: readonly string[] | null): Promise<WorkShelf> {
+  const tasks = startIds?.map((id) => ({ id })) ?? saverFor(board).latest.running?.queue ?? [];
+  return stockShelf(board, tasks, EMPTY_SHELF);
+}
+
 /** Ends any paused session and begins another. Null if none of the tasks can be started any more. */
 export async function startSession(
   board: Board,
   taskIds: readonly string[],
   view: SessionView,
+  early: WorkShelf = EMPTY_SHELF,
 ): Promise<SessionRunner | null> {
   const paused = await tidyPaused(board);
   const shelf = await stockShelf(
     board,
     lineUp(board.state, taskIds).map(({ task }) => task),
-    EMPTY_SHELF,
+    early,
   );
   if (shelf.work.size === 0) return null;
 
@@ -63,10 +71,13 @@ export async function startSession(
 }
 
 /** Null if no session is waiting. */
-export async function resumeSession(board: Board): Promise<SessionRunner | null> {
+export async function resumeSession(
+  board: Board,
+  early: WorkShelf = EMPTY_SHELF,
+): Promise<SessionRunner | null> {
   const paused = await tidyPaused(board);
   if (!paused) return null;
-  const shelf = await stockShelf(board, paused.queue, EMPTY_SHELF);
+  const shelf = await stockShelf(board, paused.queue, early);
   const current = reconcile(paused, (taskId) => shelf.work.get(taskId));
   return new SessionRunner(board, resumedAt(current, board.now()), shelf);
 }

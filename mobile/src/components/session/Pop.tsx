@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Animated } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { NATIVE_DRIVER } from '../../theme/metrics';
 
@@ -9,8 +9,6 @@ interface Props {
   on: unknown;
   children: ReactNode;
 }
-
-const SPRING_BACK = Easing.out(Easing.back(3));
 
 /** A small swell that says "noticed". It only scales, so nothing around it moves. */
 export function Pop({ on, children }: Props): ReactElement {
@@ -21,13 +19,9 @@ export function Pop({ on, children }: Props): ReactElement {
     const changed = on !== played.current;
     played.current = on;
     if (!changed || !on || useReducedMotion.getState()) return;
-    scale.setValue(0.6);
-    Animated.timing(scale, {
-      toValue: 1,
-      duration: 240,
-      easing: SPRING_BACK,
-      useNativeDriver: NATIVE_DRIVER,
-    }).start();
+    const to = (toValue: number, duration: number): Animated.CompositeAnimation =>
+      Animated.timing(scale, { toValue, duration, useNativeDriver: NATIVE_DRIVER });
+    Animated.sequence([to(1.25, 90), to(1, 150)]).start();
   }, [on, scale]);
 
   return <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>;

@@ -1,8 +1,10 @@
 import { loadLines } from '@hcs/core/session/lines/load';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { SessionControls } from '../../actions/session/controls';
-import { resumeSession, startSession, tasksAhead } from '../../actions/session/opening';
+import { resumeSession, startSession, stockEarly, tasksAhead } from '../../actions/session/opening';
+import { EMPTY_SHELF } from '../../actions/session/workShelf';
+import type { WorkShelf } from '../../actions/session/workShelf';
 import { Backdrop } from '../../components/layout/Backdrop';
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
@@ -36,9 +38,18 @@ export function SessionScreen({ navigation }: ScreenProps<'Session'>): ReactElem
   const [ahead, setAhead] = useState(() => tasksAhead(board, startIds));
   const [controls, setControls] = useState<SessionControls | null>(null);
 
+  const early = useRef<Promise<WorkShelf>>(undefined);
+  useEffect(() => {
+    // If this fails, "Got it" reads again and reports it.
+    early.current = stockEarly(board, startIds).catch(() => EMPTY_SHELF);
+  }, [board, startIds]);
+
   const begin = async (): Promise<void> => {
     const view = usePreferences.getState().focusMode ? 'focus' : 'checklist';
-    const runner = await (startIds ? startSession(board, startIds, view) : resumeSession(board));
+    const shelf = await early.current;
+    const runner = await (startIds
+      ? startSession(board, startIds, view, shelf)
+      : resumeSession(board, shelf));
     pickToStart(null);
     if (!runner) setAhead(null);
     else if (navigation.isFocused()) setControls(new SessionControls(runner, board.newId));
