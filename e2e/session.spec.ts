@@ -31,7 +31,7 @@ test('a checklist session shows every task, and ends with figures, scores, the s
   await button(page, 'Finish').click();
 
   await expect(page.getByRole('main').filter({ visible: true })).toContainText(
-    /1 task done\s*1 step\s*12 minutes/,
+    /1\s*task done\s*1\s*step\s*12\s*minutes/,
   );
   await expect(page.getByRole('img', { name: 'Kitchen: score 78 before, 100 now' })).toBeVisible();
   await expect(text(page, '1-day streak')).toBeVisible();

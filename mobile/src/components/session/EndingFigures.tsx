@@ -24,7 +24,7 @@ export function EndingFigures({ session }: { session: RunningSession }): ReactEl
       {figures.map(({ unit, count }) => (
         <View key={unit} accessible style={styles.figure}>
           <Text variant="title" tone="green">
-            {`${count} `}
+            {count}
           </Text>
           <Text variant="small" tone="second" centred>
             {t(`session.ending.${unit}`, { count })}
