@@ -13,7 +13,7 @@ let browser;
 beforeEach(async () => {
   const root = folder();
   const webDir = join(root, '.hidden/web');
-  for (const name of ['index.html', 'sw.js', '_expo/static/js/app-1a2b.js', 'assets/sqlite.3c4d.wasm']) {
+  for (const name of ['index.html', 'sw.js', 'assets/app-1a2b.js', 'assets/sqlite.3c4d.wasm']) {
     const path = join(webDir, name);
     mkdirSync(dirname(path), { recursive: true });
     writeFileSync(path, name);
@@ -27,7 +27,7 @@ test.each([
   ['/', 'index.html', 'text/html', 'no-cache'],
   ['/app/rooms/12?tab=steps', 'index.html', 'text/html', 'no-cache'],
   ['/sw.js', 'sw.js', 'javascript', 'no-cache'],
-  ['/_expo/static/js/app-1a2b.js', '_expo/static/js/app-1a2b.js', 'javascript', FOR_EVER],
+  ['/assets/app-1a2b.js', 'assets/app-1a2b.js', 'javascript', FOR_EVER],
   ['/assets/sqlite.3c4d.wasm', 'assets/sqlite.3c4d.wasm', 'application/wasm', FOR_EVER],
 ])('%s serves %s in the best encoding that the browser takes', async (path, file, type, caching) => {
   for (const [accepted, encoding] of [

@@ -6,8 +6,8 @@ import type { Context } from '../context';
 import { PRIVACY_PAGE } from './privacyPage';
 import { sendJson } from './reply';
 
-/** Files in these folders have a hash of their content in their name. */
-const HASHED = /^(_expo[\\/]static|assets)[\\/]/;
+/** Files in this folder have a hash of their content in their name. */
+const HASHED = /^assets[\\/]/;
 
 function addWebApp(app: Express, webDir: string): void {
   const setHeaders = (response: ServerResponse, path: string): void => {
