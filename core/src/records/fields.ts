@@ -9,10 +9,8 @@ export type FieldProblem = 'required' | 'tooLong' | 'notWholeNumber' | 'outOfRan
 const MOST_CODE_UNITS_PER_CHARACTER = 16;
 
 export function tidyText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
-    .trim();
+  // Normalising takes time that grows with the square of a pile of marks, and no language stacks this many.
+  return (/\p{M}{32}/u.test(text) ? text : text.normalize('NFC')).replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim();
 }
 
 /** Text that is too long is refused whole, never cut, so no emoji is split. */

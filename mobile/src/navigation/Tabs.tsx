@@ -1,15 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { useBoardState } from '../context/BoardContext';
 import { TodayScreen } from '../screens/Home/TodayScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabRoutes } from './routes';
 import { onDemand } from './screens';
-
-// Off by default on the web, where tabs that are not showing would stay in the keyboard's order.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

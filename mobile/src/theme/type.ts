@@ -2,7 +2,7 @@ import regular from '@expo-google-fonts/lexend/400Regular/Lexend_400Regular.ttf'
 import semibold from '@expo-google-fonts/lexend/600SemiBold/Lexend_600SemiBold.ttf';
 import bold from '@expo-google-fonts/lexend/700Bold/Lexend_700Bold.ttf';
 import icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-import { styleScale } from './textScale';
+import { styleScale, textScale } from './textScale';
 
 export const fontFiles = {
   'Lexend-Regular': regular,
@@ -11,15 +11,20 @@ export const fontFiles = {
   Ionicons: icons,
 };
 
+/** At this size decoration gives up its room, so that words are not broken. */
+export const LARGE_TEXT = textScale >= 1.5;
+
 export interface TypeStyle {
   fontFamily: keyof typeof fontFiles;
   fontSize: number;
   lineHeight: number;
 }
 
+const LARGEST_TITLE = 36;
+
 /** Large text grows less than body text, as it does on the phones themselves, so that a title's word still fits a line. */
 export function mostScaleFor(fontSize: number): number | undefined {
-  return fontSize >= 28 ? 1.3 : fontSize >= 22 ? 1.6 : undefined;
+  return fontSize > 16 ? LARGEST_TITLE / fontSize : undefined;
 }
 
 function face(fontFamily: TypeStyle['fontFamily'], fontSize: number, lineHeight: number): TypeStyle {

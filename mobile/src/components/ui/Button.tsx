@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/themed';
+import { LARGE_TEXT } from '../../theme/type';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -23,7 +24,7 @@ export function Button({ label, detail, icon, kind = 'main', style, ...rest }: P
   const palette = usePalette();
   const tone = TONES[kind];
   return (
-    <Tap style={[styles.button, styles[kind], style]} {...rest}>
+    <Tap aria-label={detail && `${label} · ${detail}`} style={[styles.button, styles[kind], style]} {...rest}>
       {kind === 'main' && <Gradient colors={palette.button} borderRadius={radius.card} />}
       {icon && <Icon name={icon} tone={tone} size={18} />}
       <Text
@@ -33,7 +34,7 @@ export function Button({ label, detail, icon, kind = 'main', style, ...rest }: P
         style={styles.label}
       >
         {label}
-        {detail ? <Text tone={tone}>{` · ${detail}`}</Text> : null}
+        {detail && !LARGE_TEXT ? <Text tone={tone}>{` · ${detail}`}</Text> : null}
       </Text>
     </Tap>
   );

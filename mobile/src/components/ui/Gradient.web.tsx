@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type * as Phone from './Gradient';
 
-/** expo-linear-gradient measures itself and draws again to find an angle that CSS can find alone. */
+/** expo-linear-gradient measures itself and draws again, on every screen and button, only to find the angle. */
 export const Gradient: typeof Phone.Gradient = ({ colors, borderRadius }): ReactElement => (
   <div
     style={{
@@ -9,7 +9,7 @@ export const Gradient: typeof Phone.Gradient = ({ colors, borderRadius }): React
       inset: 0,
       zIndex: -1,
       borderRadius,
-      background: `linear-gradient(to bottom right, ${colors.join()})`,
+      background: `linear-gradient(155deg, ${colors.join()})`,
     }}
   />
 );

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   large: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCramped } from '../../hooks/useCramped';
 import { size, space } from '../../theme/metrics';
+import { LARGE_TEXT } from '../../theme/type';
 import type { TypeVariant } from '../../theme/type';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -43,7 +44,7 @@ export function Row(props: RowProps): ReactElement {
   const cramped = useCramped();
   const content = (
     <>
-      {icon ? <IconTile name={icon} tone={tone} /> : leading}
+      {icon ? !(cramped && LARGE_TEXT) && <IconTile name={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Text variant={titleVariant} tone={tone === 'danger' ? 'danger' : 'text'}>
           {title}
