@@ -26,6 +26,10 @@ tour('the Paywall', async ({ open, t, look }) => {
   await button(page, t('legal.Privacy')).click();
   await expect(page.getByRole('heading', { level: 2 })).toHaveCount(6);
   await look(page, 'plus-privacy');
+  await button(page, t('common.back')).click();
+  await button(page, t('legal.Terms')).click();
+  await expect(page.getByRole('heading', { level: 2 })).toHaveCount(4);
+  await look(page, 'plus-terms');
 
   const cutOff = await open({
     seed: smallHome,
@@ -41,6 +45,9 @@ const SAM = { type: 'signIn', account: 'Sam' } as const;
 const FAILING = { type: 'switchAccount', account: 'Alex', name: 'paymentFails', on: true } as const;
 const PLANS = [
   ['trial', storeAfter('yearly')],
+  ['subscribed', storeAfter('monthly', { type: 'skip', span: 8 * 24 * HOUR.span })],
+  ['cancelled', storeAfter('yearly', { type: 'cancel', purchaseId: '1' })],
+  ['ended', storeAfter('lifetime', { type: 'refund', purchaseId: '1' })],
   ['paymentProblem', storeAfter('yearly', FAILING, { type: 'skip', span: 8 * 24 * HOUR.span })],
   ['lifetime', storeAfter('yearly', SAM, 'monthly', 'lifetime', HOUR)],
   ['family', storeAfter('yearly', HOUR, SAM)],
