@@ -64,6 +64,7 @@ export const INSTALLED: OpenOptions = { serviceWorkers: 'allow' };
 
 /** Airplane mode, once the browser holds the whole app as a phone would. */
 export async function goOffline(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  const state = () => page.evaluate(() => navigator.serviceWorker.controller?.state);
+  await expect.poll(state, { timeout: 60_000 }).toBe('activated');
   await page.context().setOffline(true);
 }
