@@ -80,8 +80,8 @@ export class ChangeSet {
     if (types.size === 0) return [];
     const ids = new Set(parents.map((parent) => parent.id));
     const refs: RecordRef[] = [...this.edits.values()]
-      .map((edit) => edit.ref)
-      .filter((ref) => types.has(ref.type));
+      .filter(({ ref, after }) => after && types.has(ref.type))
+      .map((edit) => edit.ref);
     for (const type of types) {
       for (const child of await this.read.children(type, [...ids])) {
         this.stored.set(keyOf(child), child);

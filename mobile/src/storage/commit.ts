@@ -91,10 +91,16 @@ async function refreshLastCompletions(
   draft: Draft,
   edits: readonly Edit[],
 ): Promise<Stored['lastCompletions']> {
+  // Years of history arrive in pages, and none of it changes what was done last.
+  const mayBeLatest = ({ before, after }: Edit): boolean => {
+    const added = before ? undefined : (liveOrUndefined(after) as Completion | undefined);
+    const last = added && draft.board.lastCompletions.get(added.taskId);
+    return !last || completionOrder(added) > completionOrder(last);
+  };
   const taskIds = new Set(
-    edits.flatMap(({ before, after }) =>
-      [before, after].flatMap((copy) => (copy && parentOf(copy)?.id) ?? []),
-    ),
+    edits
+      .filter(mayBeLatest)
+      .flatMap(({ before, after }) => [before, after].flatMap((copy) => (copy && parentOf(copy)?.id) ?? [])),
   );
   if (taskIds.size === 0) return draft.board.lastCompletions;
 

@@ -35,7 +35,12 @@ const MIGRATIONS: readonly string[] = [
   `,
 ];
 
+// Ids are random, so a batch of records lands all over the file, and in a browser every page read or written is a
+// call out of SQLite. Large pages make those few, and the cache holds a ten-year board. It grows only as it is used.
+const TUNING = 'PRAGMA page_size = 32768; PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY';
+
 export async function migrate(sql: SqlDriver): Promise<void> {
+  await sql.exec(TUNING);
   const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
   const format = row?.user_version ?? 0;
   if (format > MIGRATIONS.length) throw new OpenFailure('newerFormat');
