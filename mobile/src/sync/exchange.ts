@@ -25,7 +25,7 @@ export interface SyncListener {
   onRefusal: (code: RefusalCode) => void;
 }
 
-/** Moves records between the device and one household. Each step makes one call, and says whether it made it. */
+/** Moves records between the device and one household. Each step says whether it had anything to do. */
 export class Exchange {
   /** Whether the feed may hold something unread. */
   behind = true;
@@ -121,7 +121,12 @@ export class Exchange {
   private readonly fetchBacklog = async (): Promise<boolean> => {
     const backlog = this.place?.backlog;
     if (!backlog) return false;
-    const page = await this.api.changes(this.householdId, backlog);
+    let page = await this.api.changes(this.householdId, backlog);
+    // The board is stored whole: tasks that came ahead of their completions would look years overdue.
+    while (backlog.part === 'board' && page.more) {
+      const next = await this.api.changes(this.householdId, { ...backlog, since: page.seq });
+      page = { ...next, changes: [...page.changes, ...next.changes] };
+    }
     await this.apply((draft, place) => applyBacklog(draft, place, page));
     return true;
   };

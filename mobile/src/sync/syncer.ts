@@ -140,6 +140,8 @@ export class Syncer {
     await renewIds(this.board);
     await this.board.write((draft) => (draft.me === memberId ? putArrival(draft, household) : undefined));
     this.current = undefined;
+    // The reply is as new as the feed, so the backlog need not wait behind a poll.
+    if (this.exchange) this.exchange.behind = false;
   }
 
   private enter(roomIds: readonly string[], call: () => Promise<HouseholdReply>): Promise<void> {
