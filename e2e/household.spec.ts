@@ -13,6 +13,7 @@ import {
   ownersHome,
   shownCode,
 } from './support/household';
+import { buyPlus, withPlus } from './support/plus';
 import { enterSession } from './support/session';
 
 const BANNER = 'Offline, changes will sync';
@@ -21,7 +22,10 @@ type Open = (options?: OpenOptions) => Promise<Page>;
 
 /** Ana shares her kitchen and keeps her bathroom private. Ben is on the free plan. Both end on Home. */
 async function anaAndBen(open: Open, forBoth: OpenOptions = {}) {
-  const [ana, ben] = [await open({ ...ownersHome(), ...forBoth }), await open({ ...EMPTY_HOME, ...forBoth })];
+  const prepare: OpenOptions['prepare'] = (context) =>
+    Promise.all([withPlus(context), forBoth.prepare?.(context)]);
+  const ana = await open({ ...ownersHome(), ...forBoth, prepare });
+  const ben = await open({ ...EMPTY_HOME, ...forBoth });
   const code = await createHousehold(ana, 'Ana', ['Kitchen']);
   await joinHousehold(ben, 'Ben', code);
   for (const page of [ana, ben]) await goToTab(page, 'Home');
@@ -174,7 +178,8 @@ test('Create asks for Plus, and both Create and Join wait for a connection', asy
   await expect(text(page, BANNER)).toBeHidden();
   await page.context().setOffline(false);
   await button(page, 'Create').click();
-  await expect(page).toHaveURL(/\/app\/plus/);
+  await buyPlus(page);
+  await expect(page.getByRole('heading', { name: 'Create a household' })).toBeVisible();
 });
 
 test('a join whose reply is lost completes by itself', async ({ open, server }) => {

@@ -5,6 +5,7 @@ import type { Translate } from '../../mobile/src/locales/types';
 import { englishWording } from '../../mobile/src/locales/wording';
 import { button, expect, goToTab, text } from './app';
 import type { OpenOptions } from './app';
+import { withPlus } from './plus';
 import { smallHome } from './seeds';
 
 const CODE = /^[A-Z2-9]{4} [A-Z2-9]{4}$/;
@@ -50,6 +51,7 @@ export async function housemate(url: string, name: string, code: string) {
 /** The small home, on a device that has Plus. */
 export function ownersHome(language?: Language): OpenOptions {
   return {
+    prepare: withPlus,
     seed: async (device) => {
       await smallHome(device, language);
       await device.setPlus(true);
