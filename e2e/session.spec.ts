@@ -116,6 +116,18 @@ test('a paused session can be finished from Home', async ({ open }) => {
   await expect(button(page, 'Resume')).toBeHidden();
 });
 
+test('finishing from Home after a kill shows what was left unsafe', async ({ open }) => {
+  const page = await open({ seed: kitchenOf({ name: 'Mop', hazards: ['bucket'] }) });
+  await enterSession(page);
+  await page.getByRole('checkbox', { name: 'Clear it' }).click();
+  await saved(page);
+  await page.goto('/');
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('dialog')).toContainText('Empty the bucket');
+  await button(page, 'Finish anyway').click();
+  await expect(button(page, 'Resume')).toBeHidden();
+});
+
 test('a task undone on Task Detail is to do again when the session resumes', async ({ open }) => {
   const page = await open({ seed: TWO_TASKS });
   await enterSession(page);

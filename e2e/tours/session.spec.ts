@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { button, expect } from '../support/app';
 import { smallHome } from '../support/seeds';
-import { enterSession, kitchenOf, LONG_STEPS, saved, settled, withFocusMode } from '../support/session';
+import {
+  enterSession,
+  kitchenOf,
+  LONG_STEPS,
+  saved,
+  saved,
+  settled,
+  withFocusMode,
+} from '../support/session';
 import { tour } from '../support/tour';
 
 const step = (page: Page, at: number) => page.getByRole('checkbox').nth(at);
@@ -81,4 +89,15 @@ tour('tasks with 30 long steps and with none', async ({ open, t, look }) => {
   await look(page, 'focus-no-steps');
   await press(page, t('session.finish'));
   await look(page, 'session-ending-early');
+});
+
+tour('finishing from Home', async ({ open, t, look }) => {
+  const page = await open({ seed: kitchenOf({ name: 'Mop', hazards: ['bucket'] }) });
+  await enterSession(page, t('session.start'), t('reminder.confirm'));
+  await page.getByRole('checkbox', { name: 'Clear it' }).click();
+  await saved(page);
+  await page.goto('/');
+  await button(page, t('session.finish')).click();
+  await expect(page.getByTestId('lock')).toBeVisible();
+  await look(page, 'session-left-unsafe');
 });

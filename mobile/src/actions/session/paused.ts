@@ -1,9 +1,12 @@
 import { isAbandoned } from '@hcs/core/session/clock';
 import type { RunningSession } from '@hcs/core/session/model';
 import { unfinishedTasks } from '@hcs/core/session/progress';
+import { safetyBeforeLeaving } from '@hcs/core/session/prompts';
+import type { OpenSafety } from '@hcs/core/session/prompts';
 import { withUndoneReopened } from '@hcs/core/session/reconcile';
 import type { Board } from '../../storage/board';
 import { saverFor } from './saver';
+import { EMPTY_SHELF, stockShelf } from './workShelf';
 import { recordWrite } from './writes';
 
 async function settlePaused(
@@ -32,6 +35,13 @@ export function tidyPaused(board: Board): Promise<RunningSession | null> {
     board,
     (session) => isAbandoned(session, board.now()) || unfinishedTasks(session).length === 0,
   );
+}
+
+/** The "Finish safely" steps that are still unticked on tasks which were begun. */
+export async function leftUnsafe(board: Board, session: RunningSession): Promise<OpenSafety[]> {
+  const begun = Object.keys(session.ticks).map((id) => ({ id }));
+  const { work } = await stockShelf(board, begun, EMPTY_SHELF);
+  return safetyBeforeLeaving(session, (taskId) => work.get(taskId));
 }
 
 /** Ends it at its last activity, without opening it. */

@@ -1,8 +1,8 @@
 import type { RunningSession } from '@hcs/core/session/model';
 import { ticksOf, unfinishedTasks } from '@hcs/core/session/progress';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import type { ReactElement } from 'react';
+import { useEffect, useState } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { useBoard, useBoardState } from '../../context/BoardContext';
 import { pickToStart } from '../../context/pickedWork';
@@ -15,6 +15,7 @@ import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { Eyebrow } from '../ui/Eyebrow';
 import { Text } from '../ui/Text';
+import type { LeftUnsafeProps } from './LeftUnsafeSheet';
 
 // Most launches have no paused session, so its rules are not part of the first load.
 const loadRules = (): Promise<typeof import('../../actions/session/paused')> =>
@@ -27,6 +28,10 @@ export function PausedSession({ session }: { session: RunningSession }): ReactEl
   const { run } = useAction();
   const today = useBoardState((state) => state.today);
   const tasks = useBoardState((state) => state.tasks);
+  const [prompt, setPrompt] = useState<{
+    Sheet: ComponentType<LeftUnsafeProps>;
+    open: LeftUnsafeProps['open'];
+  }>();
 
   useEffect(() => {
     const tidy = (): void =>
@@ -54,6 +59,11 @@ export function PausedSession({ session }: { session: RunningSession }): ReactEl
     await (await loadRules()).finishPaused(board);
     showToast({ message: t('session.paused.saved') });
   };
+  const askThenFinish = async (): Promise<void> => {
+    const open = await (await loadRules()).leftUnsafe(board, session);
+    if (open.length === 0) return finish();
+    setPrompt({ Sheet: (await import('./LeftUnsafeSheet')).LeftUnsafeSheet, open });
+  };
 
   return (
     <Card padded role="group" aria-label={t('session.paused.title')}>
@@ -65,9 +75,16 @@ export function PausedSession({ session }: { session: RunningSession }): ReactEl
         </Text>
       </View>
       <ButtonPair>
-        <Button kind="outline" label={t('session.finish')} onPress={() => void run(finish)} />
+        <Button kind="outline" label={t('session.finish')} onPress={() => void run(askThenFinish)} />
         <Button label={t('session.paused.resume')} onPress={resume} />
       </ButtonPair>
+      {prompt && (
+        <prompt.Sheet
+          open={prompt.open}
+          onConfirm={() => void run(finish)}
+          onClose={() => setPrompt(undefined)}
+        />
+      )}
     </Card>
   );
 }
