@@ -1,4 +1,4 @@
-import { oneAtATime } from '../billing/oneAtATime';
+import { oneAtATime } from '@hcs/core/oneAtATime';
 
 /** Secure storage. A read that fails must reject: null says that the value is truly absent. */
 export interface Vault {

@@ -1,3 +1,4 @@
+import { oneAtATime } from '@hcs/core/oneAtATime';
 import { accessEnd, liveGrants } from '@hcs/core/plan/entitlement';
 import type { ProductId, StoreAnswer } from '@hcs/core/plan/entitlement';
 import { hasPlus, mayBuy, planStatus, stillPending } from '@hcs/core/plan/status';
@@ -5,7 +6,6 @@ import type { PendingPurchase, PlanStatus } from '@hcs/core/plan/status';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Billing, KeyValueStorage, Product, PurchaseFailure } from './billing';
-import { oneAtATime } from './oneAtATime';
 
 const LAST_ANSWER_KEY = 'billing.lastAnswer';
 export const STORE_TIMEOUT = 15_000;

@@ -1,3 +1,4 @@
+import { oneAtATime } from '@hcs/core/oneAtATime';
 import { dayOf } from '@hcs/core/planner/days';
 import { RECORD_TYPES } from '@hcs/core/records/model';
 import { createStore } from 'zustand/vanilla';
@@ -26,7 +27,8 @@ export class Board {
   readonly now: () => Date;
   readonly newId: () => string;
   private readonly reader: Reader;
-  private queue: Promise<unknown> = Promise.resolve();
+  /** There is one connection, and two transactions on it would both fail. */
+  private readonly inTurn = oneAtATime();
 
   private constructor(
     private readonly device: Device,
@@ -89,12 +91,5 @@ export class Board {
       // Deleted rows stay readable in the file's free pages until it is rebuilt.
       await sql.exec('VACUUM');
     });
-  }
-
-  /** There is one connection, and two transactions on it would both fail. */
-  private inTurn<T>(job: () => Promise<T>): Promise<T> {
-    const result = this.queue.then(job);
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 }

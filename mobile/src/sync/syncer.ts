@@ -1,10 +1,10 @@
+import { oneAtATime } from '@hcs/core/oneAtATime';
 import type { HouseholdReply } from '@hcs/core/sync/protocol';
 import { saverFor } from '../actions/session/saver';
 import { ApiFailure, failedWith, isOutage } from '../api/failure';
 import type { Keyring } from '../api/keyring';
 import { MemberApi } from '../api/memberApi';
 import type { Transport } from '../api/transport';
-import { oneAtATime } from '../billing/oneAtATime';
 import type { Board } from '../storage/board';
 import { Exchange } from './exchange';
 import type { SyncListener } from './exchange';

@@ -1,3 +1,4 @@
+import { oneAtATime } from '@hcs/core/oneAtATime';
 import type { SessionDocument } from '@hcs/core/session/model';
 import type { Board } from '../../storage/board';
 import type { Draft } from '../../storage/draft';
@@ -17,7 +18,7 @@ interface Unsaved {
  */
 export class SessionSaver {
   private held: Unsaved | null = null;
-  private lastFlush: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(private readonly board: Board) {}
 
@@ -35,9 +36,7 @@ export class SessionSaver {
   }
 
   flush(): Promise<void> {
-    const flushed = this.lastFlush.then(() => this.save());
-    this.lastFlush = flushed.catch(() => undefined);
-    return flushed;
+    return this.inTurn(() => this.save());
   }
 
   private async save(): Promise<void> {

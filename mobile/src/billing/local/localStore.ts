@@ -1,9 +1,9 @@
+import { oneAtATime } from '@hcs/core/oneAtATime';
 import { entitlementOf } from '@hcs/core/plan/entitlement';
 import type { Entitlement } from '@hcs/core/plan/entitlement';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Billing, KeyValueStorage, PurchaseResult } from '../billing';
-import { oneAtATime } from '../oneAtATime';
 import { checkOut, productsFor, restored } from './checkout';
 import type { CheckoutEnd } from './checkout';
 import { afterCommand } from './commands';

@@ -20,7 +20,7 @@ export function ResetRow(): ReactElement {
   const reset = async (): Promise<void> => {
     await resetAllData(board);
     // Otherwise onboarding would end on the tab that the user left.
-    root?.reset({ routes: [{ name: 'Tabs' }] });
+    root?.setParams({ screen: 'Home' });
   };
 
   return (
