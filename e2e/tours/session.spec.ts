@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, expect } from '../support/app';
 import { smallHome } from '../support/seeds';
-import {
-  enterSession,
-  kitchenOf,
-  LONG_STEPS,
-  saved,
-  saved,
-  settled,
-  withFocusMode,
-} from '../support/session';
+import { enterSession, kitchenOf, LONG_STEPS, saved, settled, withFocusMode } from '../support/session';
 import { tour } from '../support/tour';
 
 const step = (page: Page, at: number) => page.getByRole('checkbox').nth(at);
