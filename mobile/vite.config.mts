@@ -31,6 +31,13 @@ const rewrites = (): Plugin[] => [
     "'./worker.ts', import.meta.url",
   ),
   rewrite(/expo-sqlite\/web\/worker\.ts$/, "wa-sqlite.wasm'", "wa-sqlite.wasm?url'"),
+  // A worker that was writing outlives its page by a moment, and holds the database's files until it ends.
+  rewrite(
+    /expo-sqlite\/web\/worker\.ts$/,
+    '_vfs = await AccessHandlePoolVFS.create(',
+    `await new Promise((held) => navigator.locks.request('planner-files', () => new Promise(() => held(0))));
+     _vfs = await AccessHandlePoolVFS.create(`,
+  ),
 ];
 
 function babel(filter: { id?: RegExp; code: RegExp }, plugin: PluginItem): Plugin {
