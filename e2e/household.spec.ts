@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { Device } from '../backend/test/device';
+import { aCompletion, aRoom, aTask } from '../backend/test/records';
 import { button, expect, goBack, goToTab, test, text } from './support/app';
 import type { OpenOptions } from './support/app';
 import {
@@ -192,6 +193,27 @@ test('a join whose reply is lost completes by itself', async ({ open, server }) 
   await fillInJoin(page, 'Ben', code);
   await button(page, 'Join').click();
   await expect(page.getByRole('heading', { name: 'Members · 2 of 5' })).toBeVisible();
+});
+
+test('reloading while history is being stored reopens, and carries on', async ({ open, server }) => {
+  const ana = await Device.register(server.url);
+  const { code } = await ana.create();
+  const room = aRoom();
+  const task = aTask(room);
+  await ana.upload([room, task, ...Array.from({ length: 10_000 }, () => aCompletion(task))]);
+  const page = await open(EMPTY_HOME);
+  const first = page.waitForResponse(/part=history/, { timeout: 60_000 });
+  await joinHousehold(page, 'Ben', code);
+  await first;
+  for (const delay of [50, 200, 400]) {
+    // The pause only picks the moment of the reload. Any moment must pass.
+    await page.waitForTimeout(delay);
+    await page.reload();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Household');
+  }
+  await expect(text(page, 'Bringing in')).toBeHidden({ timeout: 90_000 });
+  await goToTab(page, 'Home');
+  await expect(button(page, 'Wipe the counters')).toContainText('2 days overdue');
 });
 
 /** Stands in for the browser's notifications, and notes each prompt and each notification. */
