@@ -26,7 +26,6 @@ export interface Refusal extends Item {
 /** Describing a fault costs far more than passing a valid record, so a batch of junk is not read to its end. */
 const MOST_INVALID_ITEMS = 20;
 const LONGEST_LIST = Math.max(LIMITS.tasksPerRoom, LIMITS.tasksPerSession);
-const PILE_OF_MARKS = /(?<!\p{M})\p{M}{256}/u;
 
 function refOf(type: unknown, id: unknown): RecordRef[] {
   const knownType = RECORD_TYPES.find((candidate) => candidate === type);
@@ -43,25 +42,16 @@ export function copiesToLookFor({ sent, code }: Refusal): RecordRef[] {
 
 const idOf = ({ id }: Item['sent']): string => (typeof id === 'string' ? id : '');
 
-/**
- * Finds what would make the schema slow before it could refuse: it describes every entry of a list before it
- * looks at the length, and normalising a pile of combining marks takes quadratic time.
- */
-function excessIn(value: unknown, depth: number): string | undefined {
-  if (typeof value === 'string') return PILE_OF_MARKS.test(value) ? 'tooLong' : undefined;
-  if (typeof value !== 'object' || value === null || depth === 0) return undefined;
-  if (Array.isArray(value) && value.length > LONGEST_LIST) return 'too many entries';
-  for (const inner of Object.values(value)) {
-    const excess = excessIn(inner, depth - 1);
-    if (excess) return excess;
-  }
-  return undefined;
+/** The schema describes every entry of a list before it looks at the length, which would make it slow to refuse. */
+function holdsOverlongList(value: unknown, depth: number): boolean {
+  if (typeof value !== 'object' || value === null || depth === 0) return false;
+  if (Array.isArray(value) && value.length > LONGEST_LIST) return true;
+  return Object.values(value).some((inner) => holdsOverlongList(inner, depth - 1));
 }
 
 function check(sent: Item['sent']): Change | string {
   for (const [field, value] of Object.entries(sent)) {
-    const excess = excessIn(value, 2);
-    if (excess) return `${field.slice(0, 40)}: ${excess}`;
+    if (holdsOverlongList(value, 2)) return `${field.slice(0, 40)}: too many entries`;
   }
   const parsed = parseChange(sent);
   return parsed.success ? parsed.data : describeIssue(parsed.error);
