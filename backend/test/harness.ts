@@ -3,12 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Room, Task } from '@hcs/core/records/model';
+import { bundleServer } from '../bundle.cjs';
 import type { ServerOptions } from '../src/server';
 import { Device } from './device';
 import { startCluster, USE_POSTGRES } from './postgres';
 import type { Cluster } from './postgres';
 import { aRoom, aTask, at } from './records';
-import { bundleServer, startProcess } from './serverProcess';
+import { startProcess } from './serverProcess';
 import type { ServerProcess } from './serverProcess';
 import { startStandIn } from './standIn';
 import type { StandIn } from './standIn';
@@ -111,7 +112,7 @@ export function temporaryProcesses(): (settings: Record<string, string>) => Prom
   const folder = temporaryFolders();
   const running: ServerProcess[] = [];
   let script: string;
-  beforeAll(() => void (script = bundleServer(folder())));
+  beforeAll(async () => void (script = await bundleServer(folder())));
   afterEach(async () => void (await Promise.all(running.splice(0).map(({ stop }) => stop('SIGKILL')))));
   return async (settings) => {
     const server = await startProcess(script, { DATA_DIR: folder(), ...settings });

@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { buildSync } from 'esbuild';
 
 const BACKEND = join(__dirname, '..');
 
@@ -13,19 +12,6 @@ export interface ServerProcess {
   output: () => string;
   /** Resolves with the exit code, or null if the signal ended it. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
-}
-
-/** Bundles the server's entry into the folder, as a release does. Returns the script's path. */
-export function bundleServer(folder: string): string {
-  const outfile = join(folder, 'server.js');
-  buildSync({
-    entryPoints: [join(BACKEND, 'src/main.ts')],
-    outfile,
-    bundle: true,
-    platform: 'node',
-    external: ['better-sqlite3', 'pg-native'],
-  });
-  return outfile;
 }
 
 /** Runs a script until it prints its address. It inherits no setting, so it can reach no real database. */
