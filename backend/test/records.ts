@@ -15,7 +15,7 @@ import type {
 export const at = (time: string): string => new Date(`2026-06-01T${time}Z`).toISOString();
 
 /** The server replaces this id wherever it decides who acted. */
-export const SOMEBODY = '00000000-0000-4000-8000-000000000000';
+const SOMEBODY = '00000000-0000-4000-8000-000000000000';
 
 const stamp = { updatedAt: at('08:00'), updatedBy: SOMEBODY };
 

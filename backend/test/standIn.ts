@@ -27,7 +27,7 @@ export interface StandIn {
   close: () => Promise<void>;
 }
 
-export const NO_RATE_LIMITS: Partial<ServerLimits> = {
+const NO_RATE_LIMITS: Partial<ServerLimits> = {
   requestsPerMinute: Infinity,
   registrationsPerHour: Infinity,
   wrongCodesPerMember: Infinity,

@@ -8,7 +8,7 @@ import { addRooms } from '../src/actions/rooms';
 import { Board } from '../src/storage/board';
 import type { SqlDriver } from '../src/storage/sql';
 
-export function driverFor(database: Database.Database): SqlDriver {
+function driverFor(database: Database.Database): SqlDriver {
   return {
     exec: async (sql) => void database.exec(sql),
     all: async (sql, params = []) => {
@@ -100,7 +100,7 @@ export class TestDevice {
   }
 }
 
-export const PLAIN_TASK: Omit<NewTask, 'roomId'> = {
+const PLAIN_TASK: Omit<NewTask, 'roomId'> = {
   name: 'Dust the shelf',
   minutes: 10,
   energy: 'low',

@@ -7,7 +7,7 @@ export const HOUR = 3_600_000;
 /** Stores count elapsed time, not calendar days. */
 export const FULL_DAY = 24 * HOUR;
 /** How long past its expiry a subscription is trusted while the store cannot be asked. */
-export const UNANSWERED_ALLOWANCE = 16 * FULL_DAY;
+const UNANSWERED_ALLOWANCE = 16 * FULL_DAY;
 
 /** One reason for the signed-in store account to have Plus, now or in the past. */
 export interface Grant {

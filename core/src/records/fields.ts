@@ -8,7 +8,7 @@ export type FieldProblem = 'required' | 'tooLong' | 'notWholeNumber' | 'outOfRan
 /** The longest emoji take 15 code units. Past this many a character is a pile of combining marks. */
 const MOST_CODE_UNITS_PER_CHARACTER = 16;
 
-export function tidyText(text: string): string {
+function tidyText(text: string): string {
   // Normalising takes time that grows with the square of a pile of marks, and no language stacks this many.
   return (/\p{M}{32}/u.test(text) ? text : text.normalize('NFC')).replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim();
 }

@@ -9,7 +9,7 @@ const isPlausible = (date: string): boolean => date >= '1970' && date < '3000';
 const IMPLAUSIBLE = 'Expected a year from 1970 to 2999';
 
 export const idSchema = z.uuid();
-export const daySchema = z.iso.date().refine(isPlausible, IMPLAUSIBLE);
+const daySchema = z.iso.date().refine(isPlausible, IMPLAUSIBLE);
 export const instantSchema = z.iso.datetime({ precision: 3 }).refine(isPlausible, IMPLAUSIBLE);
 
 const count = z.int().min(0);
@@ -125,7 +125,7 @@ export const recordSchema: z.ZodType<BoardRecord> = z.discriminatedUnion('type',
   session,
 ]);
 
-export const tombstoneSchema: z.ZodType<Tombstone> = z.object({
+const tombstoneSchema: z.ZodType<Tombstone> = z.object({
   type: z.enum(RECORD_TYPES),
   ...common,
   deleted: z.literal(true),

@@ -35,7 +35,7 @@ const MATCHERS = HAZARD_IDS.map((hazard) => ({
 }));
 
 /** Every hazard that a line points to, most serious first. */
-export function hazardsNamedIn(text: string): HazardId[] {
+function hazardsNamedIn(text: string): HazardId[] {
   const line = ` ${fold(text).replace(/[^a-z0-9]+/g, ' ')} `;
   return MATCHERS.filter(({ cues }) => cues.some((terms) => terms.every((holds) => holds(line)))).map(
     ({ hazard }) => hazard,

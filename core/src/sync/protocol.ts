@@ -16,7 +16,7 @@ const changeSchema = z.unknown().transform((value, context): Change => {
   return z.NEVER;
 });
 
-export const householdSchema = z.object({
+const householdSchema = z.object({
   id: idSchema,
   code: z.string().length(INVITE_CODE_LENGTH),
   ownerId: idSchema,
@@ -117,7 +117,7 @@ export const answerReplySchema = changeSchema;
 
 // Errors
 
-export const refusedItemSchema = z.object({
+const refusedItemSchema = z.object({
   /** Its place in the batch. */
   index: z.int().min(0),
   /** As sent, or null where the item had none. */

@@ -24,7 +24,7 @@ export function mayUndo(completion: Completion, room: Room, me: string): boolean
 }
 
 /** Deletes a completion and takes it out of its session, which corrects History and the streak. */
-export async function removeCompletion(draft: Draft, completionId: string): Promise<void> {
+async function removeCompletion(draft: Draft, completionId: string): Promise<void> {
   const completion = await draft.read.record('completion', completionId);
   const planned = completion && draft.board.overview.tasks.get(completion.taskId);
   if (!completion || !planned) return;

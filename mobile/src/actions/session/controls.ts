@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import type { SessionRunner } from './runner';
 
 /** Longer than a double tap, even with wet hands, and shorter than reading the next task's name. */
-export const SETTLE_MS = 500;
+const SETTLE_MS = 500;
 
 export interface SafetyQuestion {
   intent: 'done' | 'skip' | 'finish' | 'close';
