@@ -24,7 +24,7 @@ export const legal: LegalText = {
   Privacy: {
     'Was nie erhoben wird': [
       'Es gibt kein Konto, keine E-Mail-Adresse, kein Passwort und keine Telefonnummer.',
-      'Die App fragt nie nach deiner Gesundheit und speichert nichts dazu. Der Fokusmodus ist eine Ansicht, seine Einstellung bleibt auf deinem Gerät.',
+      'Der Fokusmodus ist eine Ansicht, seine Einstellung bleibt auf deinem Gerät.',
       'Es gibt keine Werbung, keine Analyse und keine Dienste Dritter.',
     ],
     'Was dein Gerät ohne Haushalt verlässt': [
@@ -37,12 +37,12 @@ export const legal: LegalText = {
       'Erledigte geteilte Aufgaben: von wem, an welchem Tag und wann es erfasst wurde.',
       'Zuweisungen: die Aufgabe, wer wen gefragt hat und die Antwort.',
       'Putzrunden mit einer geteilten Aufgabe: Beginn, Ende, Dauer, abgehakte Schritte und erledigte geteilte Aufgaben.',
-      'Der erste und letzte Tag eines Urlaubs und sein Aufholplan, wenn du angibst, dass alle weg sind.',
+      'Der erste und letzte Tag eines Urlaubs und sein Aufholplan, wenn du angibst, dass alle weg sind. Mit einem Raum teilst du auch frühere Urlaube, die seine Termine verschoben haben.',
       'Von der Person, die den Haushalt verwaltet, ob sie Plus hat: ja oder nein, sonst nichts zum Kauf.',
       'Zu all dem, wer es zuletzt geändert hat und wann.',
     ],
     'Was auf deinem Gerät bleibt': [
-      'Private Räume mit ihrem Inhalt, deine Serie, deine Einstellungen, deine Käufe und jeder Urlaub, der nur dich betrifft.',
+      'Private Räume mit ihrem Inhalt, deine Serie, deine Einstellungen, deine Käufe und jeder Urlaub, der nur private Räume betraf.',
     ],
     'Wer geteilte Daten sieht': [
       'Alle im Haushalt und wer den Server betreibt. Die Daten sind nicht Ende-zu-Ende-verschlüsselt.',

@@ -24,7 +24,7 @@ export const legal: LegalText = {
   Privacy: {
     'What is never collected': [
       'There is no account, and no email address, password or phone number.',
-      'The app never asks about or records health. Focus Mode is a display option, and its setting stays on your device.',
+      'Focus Mode is a display option, and its setting stays on your device.',
       'There are no adverts, no analytics and no third-party services.',
     ],
     'What leaves your device without a household': [
@@ -37,12 +37,12 @@ export const legal: LegalText = {
       'Completions of shared tasks: who, on which day, and when it was recorded.',
       'Assignments: the task, who asked whom, and the answer.',
       'Sessions that include a shared task: when they started and ended, the time spent, the steps ticked and the shared tasks done.',
-      'The first and last day of a vacation, and its catch-up plan, if you say that everyone is away.',
+      'The first and last day of a vacation, and its catch-up plan, if you say that everyone is away. Sharing a room also shares the earlier vacations that moved its dates.',
       'For the owner, whether they have Plus: yes or no, and nothing else about the purchase.',
       'With each of these, who last changed it and when.',
     ],
     'What stays on your device': [
-      'Private rooms and everything in them, your streak, your settings, your purchases and any vacation that is only yours.',
+      'Private rooms and everything in them, your streak, your settings, your purchases and any vacation that moved only private rooms.',
     ],
     'Who can see shared data': [
       'Every member of the household, and whoever runs the server. It is not end-to-end encrypted.',

@@ -24,7 +24,7 @@ export const legal: LegalText = {
   Privacy: {
     'Lo que nunca se recoge': [
       'No hay cuenta, ni correo electrónico, contraseña o número de teléfono.',
-      'La app nunca pregunta por tu salud ni la registra. El Modo enfoque es una opción de visualización y su ajuste se queda en tu dispositivo.',
+      'El Modo enfoque es una opción de visualización y su ajuste se queda en tu dispositivo.',
       'No hay anuncios, analíticas ni servicios de terceros.',
     ],
     'Lo que sale de tu dispositivo sin un hogar': [
@@ -37,12 +37,12 @@ export const legal: LegalText = {
       'Las tareas compartidas completadas: quién, qué día y cuándo se anotó.',
       'Las asignaciones: la tarea, quién se lo pidió a quién y la respuesta.',
       'Las sesiones con alguna tarea compartida: inicio y fin, tiempo dedicado, pasos marcados y tareas compartidas hechas.',
-      'El primer y el último día de unas vacaciones y su plan para ponerte al día, si indicas que se van todos.',
+      'El primer y el último día de unas vacaciones y su plan para ponerte al día, si indicas que se van todos. Al compartir un espacio, también se comparten las vacaciones anteriores que movieron sus fechas.',
       'De quien administra el hogar, si tiene Plus: sí o no, y nada más sobre la compra.',
       'Con cada uno de estos datos, quién lo cambió por última vez y cuándo.',
     ],
     'Lo que se queda en tu dispositivo': [
-      'Los espacios privados y todo su contenido, tu racha, tus ajustes, tus compras y las vacaciones que sean solo tuyas.',
+      'Los espacios privados y todo su contenido, tu racha, tus ajustes, tus compras y las vacaciones que solo afectaron a espacios privados.',
     ],
     'Quién ve los datos compartidos': [
       'Todos los miembros del hogar y quien gestione el servidor. No hay cifrado de extremo a extremo.',

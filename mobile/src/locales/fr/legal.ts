@@ -24,7 +24,7 @@ export const legal: LegalText = {
   Privacy: {
     'Ce qui n’est jamais collecté': [
       'Il n’y a ni compte, ni adresse e-mail, ni mot de passe, ni numéro de téléphone.',
-      'L’app ne demande ni n’enregistre rien sur votre santé. Le Mode concentration est une option d’affichage, dont le réglage reste sur votre appareil.',
+      'Le Mode concentration est une option d’affichage, dont le réglage reste sur votre appareil.',
       'Il n’y a ni publicité, ni mesure d’audience, ni service tiers.',
     ],
     'Ce qui quitte votre appareil sans foyer': [
@@ -37,12 +37,12 @@ export const legal: LegalText = {
       'Les tâches partagées terminées : par qui, quel jour et quand cela a été noté.',
       'Les attributions : la tâche, qui l’a proposée à qui, et la réponse.',
       'Les séances comprenant une tâche partagée : début et fin, temps passé, étapes cochées et tâches partagées terminées.',
-      'Le premier et le dernier jour des vacances et leur plan de reprise, si vous indiquez que tout le monde s’absente.',
+      'Le premier et le dernier jour des vacances et leur plan de reprise, si vous indiquez que tout le monde s’absente. Partager une pièce partage aussi les vacances passées qui ont décalé ses dates.',
       'Pour le responsable du foyer, s’il a Plus : oui ou non, et rien d’autre sur l’achat.',
       'Pour chacun de ces éléments, qui l’a modifié en dernier et quand.',
     ],
     'Ce qui reste sur votre appareil': [
-      'Les pièces privées et tout leur contenu, votre série, vos réglages, vos achats et les vacances qui ne concernent que vous.',
+      'Les pièces privées et tout leur contenu, votre série, vos réglages, vos achats et les vacances qui n’ont décalé que des pièces privées.',
     ],
     'Qui voit les données partagées': [
       'Tous les membres du foyer et la personne qui gère le serveur. Elles ne sont pas chiffrées de bout en bout.',

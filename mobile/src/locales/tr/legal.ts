@@ -24,7 +24,7 @@ export const legal: LegalText = {
   Privacy: {
     'Asla toplanmayanlar': [
       'Hesap, e-posta adresi, parola veya telefon numarası yoktur.',
-      'Uygulama sağlığını asla sormaz ve kaydetmez. Odak Modu bir görünüm seçeneğidir ve ayarı cihazında kalır.',
+      'Odak Modu bir görünüm seçeneğidir ve ayarı cihazında kalır.',
       'Reklam, analiz aracı veya üçüncü taraf hizmeti yoktur.',
     ],
     'Hanen yokken cihazından çıkanlar': [
@@ -37,12 +37,12 @@ export const legal: LegalText = {
       'Tamamlanan ortak görevler: kimin, hangi gün yaptığı ve ne zaman kaydedildiği.',
       'Atamalar: görev, kimin kimden istediği ve yanıt.',
       'Ortak görev içeren seanslar: başlangıç ve bitiş, harcanan süre, işaretlenen adımlar ve biten ortak görevler.',
-      'Herkesin evde olmayacağını belirtirsen tatilin ilk ve son günü ile telafi planı.',
+      'Herkesin evde olmayacağını belirtirsen tatilin ilk ve son günü ile telafi planı. Bir odayı paylaştığında, tarihlerini kaydırmış önceki tatiller de paylaşılır.',
       'Hane sahibinin Plus’ı olup olmadığı: yalnızca evet veya hayır, satın alımla ilgili başka hiçbir şey değil.',
       'Bunların her biriyle birlikte, en son kimin ne zaman değiştirdiği.',
     ],
     'Cihazında kalanlar': [
-      'Özel odalar ve içindeki her şey, serin, ayarların, satın alımların ve yalnızca sana ait tatiller.',
+      'Özel odalar ve içindeki her şey, serin, ayarların, satın alımların ve yalnızca özel odaları etkileyen tatiller.',
     ],
     'Paylaşılan verileri kim görür': [
       'Hanenin tüm üyeleri ve sunucuyu işleten kişi. Veriler uçtan uca şifreli değildir.',
