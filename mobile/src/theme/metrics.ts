@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-export const space = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32, xxxl: 40 } as const;
+export const space = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 export const radius = { tile: 10, row: 14, card: 18, tabBar: 24, round: 999 } as const;
 
 export const size = {
