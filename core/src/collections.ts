@@ -18,3 +18,8 @@ export function compareText(a: string, b: string): number {
 export function sumOf<V>(values: readonly V[], amountOf: (value: V) => number): number {
   return values.reduce((sum, value) => sum + amountOf(value), 0);
 }
+
+/** The order of keys counts, so it suits copies of one object. */
+export function sameJson(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}

@@ -1,3 +1,4 @@
+import { sameJson } from '../collections';
 import { unionOfHazards } from '../records/merge';
 import type { Step, Task, Unstamped } from '../records/model';
 import type { TaskValues } from './checkForm';
@@ -27,7 +28,7 @@ export function editedTask(opened: Task, values: TaskValues, current: Task): Tas
     customDays,
     hazards: unionOfHazards(current.hazards, values.hazards),
   };
-  return JSON.stringify(edited) === JSON.stringify(current) ? null : edited;
+  return sameJson(edited, current) ? null : edited;
 }
 
 /** Whether the user did more to the order than delete steps and add some at the end. */

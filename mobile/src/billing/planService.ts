@@ -5,6 +5,7 @@ import { hasPlus, mayBuy, planStatus, stillPending } from '@hcs/core/plan/status
 import type { PendingPurchase, PlanStatus } from '@hcs/core/plan/status';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
+import { waitAtMost } from '../waitAtMost';
 import type { Billing, KeyValueStorage, Product, PurchaseFailure } from './billing';
 
 const LAST_ANSWER_KEY = 'billing.lastAnswer';
@@ -61,12 +62,8 @@ function memoryFrom(saved: string | null): Memory {
 }
 
 /** Null if the call fails or hangs. */
-async function answerTo<T>(call: Promise<T>): Promise<T | null> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<null>((resolve) => {
-    timer = setTimeout(() => resolve(null), STORE_TIMEOUT);
-  });
-  return Promise.race([call.catch(() => null), timeout]).finally(() => clearTimeout(timer));
+function answerTo<T>(call: Promise<T>): Promise<T | null> {
+  return waitAtMost(STORE_TIMEOUT, call).catch(() => null);
 }
 
 export function createPlanService({ billing, storage, now, reconcile }: PlanServiceOptions): PlanService {

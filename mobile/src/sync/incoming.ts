@@ -1,3 +1,4 @@
+import { sameJson } from '@hcs/core/collections';
 import { isTombstone, keyOf } from '@hcs/core/records/family';
 import { unionOfHazards } from '@hcs/core/records/merge';
 import type { Assignment, Change } from '@hcs/core/records/model';
@@ -18,10 +19,6 @@ async function heldCopies(draft: Draft, changes: readonly Change[]): Promise<Map
   const rows = await draft.read.sql.all<{ body: string; queued: number }>(HELD, [refs]);
   const held = rows.map(({ body, queued }) => ({ copy: JSON.parse(body) as Change, queued: queued === 1 }));
   return new Map(held.map((entry) => [keyOf(entry.copy), entry]));
-}
-
-export function sameJson(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
 }
 
 /** What the device should hold once it has seen the server's copy. */

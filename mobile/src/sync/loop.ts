@@ -5,6 +5,7 @@ import { ApiFailure, isOutage } from '../api/failure';
 import type { OpenLive } from '../api/liveSocket';
 import type { Board } from '../storage/board';
 import type { BoardState } from '../storage/state';
+import { waitAtMost } from '../waitAtMost';
 import type { Exchange } from './exchange';
 import { ONLINE } from './status';
 import type { SyncStatus } from './status';
@@ -93,10 +94,8 @@ export class SyncLoop {
 
   /** Gives whatever is owed a moment to reach the server. Never rejects. */
   async drainBriefly(): Promise<void> {
-    let timer: Timer | undefined;
     this.tryNow(false);
-    await Promise.race([this.running, new Promise((resolve) => (timer = setTimeout(resolve, FAREWELL_MS)))]);
-    clearTimeout(timer);
+    await waitAtMost(FAREWELL_MS, this.running);
   }
 
   async retire(): Promise<void> {

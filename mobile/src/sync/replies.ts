@@ -1,10 +1,11 @@
+import { sameJson } from '@hcs/core/collections';
 import { keyOf } from '@hcs/core/records/family';
 import type { Change } from '@hcs/core/records/model';
 import type { RefusalCode } from '@hcs/core/sync/errors';
 import { BACKLOG_PARTS } from '@hcs/core/sync/protocol';
 import type { Page, RefusedItem, SyncReply } from '@hcs/core/sync/protocol';
 import type { Draft } from '../storage/draft';
-import { sameJson, takeIn, takeInMissing } from './incoming';
+import { takeIn, takeInMissing } from './incoming';
 import type { AssignmentEvent, SyncPlace } from './model';
 import { dequeue, queueBoardAgain } from './outbox';
 import type { Outgoing } from './outbox';
