@@ -1,10 +1,9 @@
-import { CHILD_TYPES, isTombstone, parentOf } from '@hcs/core/records/family';
+import { CHILD_TYPES, isTombstone, parentOf, tombstoneOf } from '@hcs/core/records/family';
 import { mergeCopies, unionOfHazards } from '@hcs/core/records/merge';
 import type { BoardRecord, Change, Tombstone } from '@hcs/core/records/model';
 import { refuseUnsafeWrite } from '@hcs/core/safety/guard';
 import type { RefusalCode } from '@hcs/core/sync/errors';
 import { answer, createAssignment, isAnswer, markDone, reopenAfterUndo } from './assignments';
-import { tombstoneOf } from './board';
 import type { Board, Stored } from './board';
 import { clampStamp, isReplay } from './stamps';
 

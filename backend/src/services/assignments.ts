@@ -1,18 +1,17 @@
-import { isTombstone } from '@hcs/core/records/family';
+import { isTombstone, tombstoneOf } from '@hcs/core/records/family';
 import { stampAfter } from '@hcs/core/records/merge';
+import { OPEN_STATUSES } from '@hcs/core/records/model';
 import type { Assignment, AssignmentStatus, Completion } from '@hcs/core/records/model';
 import { idSchema } from '@hcs/core/records/schemas';
 import type { RefusalCode } from '@hcs/core/sync/errors';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
 import { OPEN, selectChildByLookup, selectLatestChild, selectOpen } from '../db/recordQueries';
-import { tombstoneOf, writeBoard } from './board';
+import { writeBoard } from './board';
 import type { Board } from './board';
 import type { Caller } from './members';
 
 export type Answer = 'accepted' | 'rejected';
-
-const OPEN_STATUSES: readonly AssignmentStatus[] = ['pending', 'accepted'];
 
 export const isAnswer = (status: AssignmentStatus): status is Answer =>
   status === 'accepted' || status === 'rejected';

@@ -1,5 +1,6 @@
-import { CHILD_TYPES, isTombstone, keyOf, parentOf } from '@hcs/core/records/family';
-import type { Change, Household, Instant, RecordRef, Stamp, Tombstone } from '@hcs/core/records/model';
+import { CHILD_TYPES, isTombstone, keyOf, parentOf, tombstoneOf } from '@hcs/core/records/family';
+import { OPEN_STATUSES } from '@hcs/core/records/model';
+import type { Change, Household, Instant, RecordRef, Tombstone } from '@hcs/core/records/model';
 import { SYNC_LIMITS } from '@hcs/core/sync/limits';
 import { ApiError } from '../apiError';
 import type { Context } from '../context';
@@ -20,16 +21,12 @@ export interface Stored {
 /** A small batch can name large records. This bounds what one write holds in memory and sends back. */
 const MOST_BYTES_READ = 8 * SYNC_LIMITS.bodyBytes;
 
-export function tombstoneOf({ type, id }: RecordRef, { updatedAt, updatedBy }: Stamp): Tombstone {
-  return { type, id, updatedAt, updatedBy, deleted: true };
-}
-
 function lookupOf(change: Change): string | null {
   if (isTombstone(change)) return null;
   // Digits alone sort the same under every collation.
   if (change.type === 'completion') return `${change.day}${change.recordedAt}`.replace(/\D/g, '');
   if (change.type !== 'assignment') return null;
-  return change.status === 'pending' || change.status === 'accepted' ? records.OPEN : change.status;
+  return OPEN_STATUSES.includes(change.status) ? records.OPEN : change.status;
 }
 
 /** One household, locked for one write. It hands out sequence numbers and keeps count of the board's size. */

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { keyOf } from '@hcs/core/records/family';
+import { keyOf, tombstoneOf } from '@hcs/core/records/family';
 import type { Change } from '@hcs/core/records/model';
 import { REFUSAL_CODES } from '@hcs/core/sync/errors';
 import type { RefusedItem, SyncReply, SyncRequest } from '@hcs/core/sync/protocol';
@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { applyChange } from './applyChange';
 import { copiesToLookFor, readBatch } from './batch';
 import type { Refusal, ValidItem } from './batch';
-import { tombstoneOf, writeBoard } from './board';
+import { writeBoard } from './board';
 import type { Board } from './board';
 import type { Caller } from './members';
 

@@ -1,4 +1,4 @@
-import type { Change, RecordRef, RecordType, Tombstone } from './model';
+import type { Change, RecordRef, RecordType, Stamp, Tombstone } from './model';
 
 /** The record types that are deleted along with each type. */
 export const CHILD_TYPES: Partial<Record<RecordType, readonly RecordType[]>> = {
@@ -8,6 +8,10 @@ export const CHILD_TYPES: Partial<Record<RecordType, readonly RecordType[]>> = {
 
 export function isTombstone(change: Change): change is Tombstone {
   return 'deleted' in change;
+}
+
+export function tombstoneOf({ type, id }: RecordRef, { updatedAt, updatedBy }: Stamp): Tombstone {
+  return { type, id, updatedAt, updatedBy, deleted: true };
 }
 
 /** Null for a room, a session or a tombstone. */

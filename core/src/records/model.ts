@@ -27,6 +27,9 @@ export type Frequency = (typeof FREQUENCIES)[number];
 export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
 export type RecordType = (typeof RECORD_TYPES)[number];
 
+/** A task has at most one assignment with one of these. */
+export const OPEN_STATUSES: readonly AssignmentStatus[] = ['pending', 'accepted'];
+
 export interface Stamp {
   updatedAt: Instant;
   updatedBy: string;

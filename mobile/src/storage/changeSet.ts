@@ -1,4 +1,4 @@
-import { CHILD_TYPES, isTombstone, keyOf, parentOf } from '@hcs/core/records/family';
+import { CHILD_TYPES, isTombstone, keyOf, parentOf, tombstoneOf } from '@hcs/core/records/family';
 import type { BoardRecord, Change, RecordRef, Room, Stamp } from '@hcs/core/records/model';
 import type { Reader } from './reader';
 import type { Stored } from './state';
@@ -63,15 +63,14 @@ export class ChangeSet {
 
   /** With a stamp the record leaves a tombstone, and so do its tasks, so that a late edit under one is known to be stale. */
   async delete(ref: RecordRef, stamp: Stamp | null, queued: boolean): Promise<void> {
-    const tombstoneOf = ({ type, id }: RecordRef): Change | undefined =>
-      stamp ? { type, id, deleted: true, updatedAt: stamp.updatedAt, updatedBy: stamp.updatedBy } : undefined;
+    const remainsOf = (gone: RecordRef): Change | undefined => (stamp ? tombstoneOf(gone, stamp) : undefined);
 
-    this.set(ref, tombstoneOf(ref), queued);
+    this.set(ref, remainsOf(ref), queued);
     for (let parents: RecordRef[] = [ref]; parents.length > 0;) {
       const children = await this.childrenOf(parents);
       parents = children.filter((child) => child.type in CHILD_TYPES);
       for (const child of children)
-        this.set(child, child.type in CHILD_TYPES ? tombstoneOf(child) : undefined, false);
+        this.set(child, child.type in CHILD_TYPES ? remainsOf(child) : undefined, false);
     }
   }
 

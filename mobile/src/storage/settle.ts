@@ -1,6 +1,6 @@
 import { accessFor, refuseByPlan } from '@hcs/core/plan/access';
 import type { Access } from '@hcs/core/plan/access';
-import { isTombstone, parentOf } from '@hcs/core/records/family';
+import { isTombstone, parentOf, tombstoneOf } from '@hcs/core/records/family';
 import { stampAfter } from '@hcs/core/records/merge';
 import type { BoardRecord, Change, RecordRef, Stamp, Unstamped } from '@hcs/core/records/model';
 import { recordSchema } from '@hcs/core/records/schemas';
@@ -61,7 +61,7 @@ class Settlement {
     const stored = liveOrUndefined(this.changes.get(ref));
     if (!stored) return;
     const stamp = this.stampOver(stored);
-    this.checkPlan(stored, stored, { ...ref, ...stamp, deleted: true });
+    this.checkPlan(stored, stored, tombstoneOf(ref, stamp));
     // Nobody else holds a copy of a private record, so it needs no tombstone.
     const shared = this.isShared(stored);
     await this.changes.delete(ref, shared ? stamp : null, shared);

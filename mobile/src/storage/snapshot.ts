@@ -1,8 +1,8 @@
+import { OPEN_STATUSES } from '@hcs/core/records/model';
 import type { Assignment, Completion, Day, RecordType, Room, Shift, Task } from '@hcs/core/records/model';
 import { freshDocs } from './docs';
 import type { Docs } from './docs';
 import type { SqlDriver } from './sql';
-import { OPEN_STATUSES } from './state';
 import type { Stored } from './state';
 
 const listOf = (from: string): string =>

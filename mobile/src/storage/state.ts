@@ -1,5 +1,6 @@
 import { overviewOf } from '@hcs/core/planner/overview';
 import type { BoardFacts, Overview } from '@hcs/core/planner/overview';
+import { OPEN_STATUSES } from '@hcs/core/records/model';
 import type {
   Assignment,
   Change,
@@ -32,8 +33,6 @@ export interface Stored {
 export interface BoardState extends Stored {
   overview: Overview;
 }
-
-export const OPEN_STATUSES: readonly Assignment['status'][] = ['pending', 'accepted'];
 
 export function isOpenAssignment(change: Change): change is Assignment {
   return 'status' in change && OPEN_STATUSES.includes(change.status);
