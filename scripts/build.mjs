@@ -39,21 +39,21 @@ async function buildWeb() {
 }
 
 async function buildServer() {
-  const { build } = await import('esbuild');
-  await build({
-    entryPoints: [join(ROOT, 'backend/src/main.ts')],
-    outfile: join(ROOT, 'dist/server.js'),
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    external: ['better-sqlite3'],
-  });
+  const { bundleServer } = await import('../backend/bundle.cjs');
+  await bundleServer(join(ROOT, 'dist'));
 }
 
 const mobile = ['src', 'public', 'App.tsx', 'index.web.ts', 'index.html', 'vite.config.mts'].map(
   (name) => `mobile/${name}`,
 );
-const inputs = ['package-lock.json', 'scripts/build.mjs', 'core/src', 'backend/src', ...mobile];
+const inputs = [
+  'package-lock.json',
+  'scripts/build.mjs',
+  'core/src',
+  'backend/src',
+  'backend/bundle.cjs',
+  ...mobile,
+];
 
 // The stamp lies with the web build, which any other build of it clears.
 await whenStale('dist/web/.built', { inputs, settings: [process.env.EXPO_PUBLIC_API_URL] }, async () => {

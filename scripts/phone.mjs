@@ -17,6 +17,8 @@ const server = spawn(process.execPath, [join(ROOT, 'dist/server.js')], {
 process.on('exit', () => server.kill());
 run(`cd mobile && npx expo start ${process.argv.slice(2).join(' ')}`, {
   ...EXPO_ENV,
+  // Sends the whole app at once, so that it can be tried in airplane mode.
+  EXPO_NO_METRO_LAZY: '1',
   EXPO_PUBLIC_API_URL: `http://${HOST}:${PORT}`,
 });
 process.exit();

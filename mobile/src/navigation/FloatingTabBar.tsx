@@ -1,35 +1,21 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tabBarLift } from '../components/layout/tabBarClearance';
 import { useT } from '../context/preferences';
-import { useReducedMotion } from '../hooks/useReducedMotion';
-import { NATIVE_DRIVER, radius, size, space } from '../theme/metrics';
+import { radius, size, space } from '../theme/metrics';
 import { themedStyles, usePalette } from '../theme/themed';
 import type { TabName } from './routes';
+import { Slide } from './Slide';
 import { TabButton } from './TabButton';
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { scheme } = usePalette();
-  const still = useReducedMotion();
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * space.md;
   const slot = (width - 2 * space.xxs) / state.routes.length;
-  const [position] = useState(() => new Animated.Value(state.index));
-
-  useEffect(() => {
-    if (still) position.setValue(state.index);
-    else
-      Animated.spring(position, {
-        toValue: state.index,
-        speed: 18,
-        bounciness: 5,
-        useNativeDriver: NATIVE_DRIVER,
-      }).start();
-  }, [position, state.index, still]);
 
   return (
     <View
@@ -39,12 +25,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     >
       <BlurView tint={scheme} intensity={20} style={StyleSheet.absoluteFill} />
       <View role="tablist" style={styles.tabs}>
-        <Animated.View
-          style={[
-            styles.capsule,
-            { width: slot, transform: [{ translateX: Animated.multiply(position, slot) }] },
-          ]}
-        />
+        <Slide x={state.index * slot} style={[styles.capsule, { width: slot }]} />
         {state.routes.map(({ key, name }, index) => (
           <TabButton
             key={key}

@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -38,8 +37,6 @@ const linking: LinkingOptions<RootRoutes> = {
   },
 };
 
-const MODAL: NativeStackNavigationOptions = { presentation: 'fullScreenModal', gestureEnabled: false };
-
 export function RootNavigator(): ReactElement {
   const t = useT();
   const palette = usePalette();
@@ -50,6 +47,8 @@ export function RootNavigator(): ReactElement {
     const base = palette.scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: palette.backdrop[1], primary: palette.accent } };
   }, [palette]);
+  // Not native modals: on iOS a sheet cannot open while one is closing, and a screen pushed over one becomes a page sheet.
+  const modalOptions = { gestureEnabled: false, animation: still ? 'none' : 'slide_from_bottom' } as const;
 
   return (
     <NavigationContainer
@@ -60,7 +59,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {stackedScreens.map(({ name, component, modal }) => (
-          <Stack.Screen key={name} name={name} component={component} options={modal ? MODAL : undefined} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={modal ? modalOptions : undefined}
+          />
         ))}
       </Stack.Navigator>
       <AfterFirstPaint />

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { loadAsync } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import type { Language } from '@hcs/core/languages';
-import { fontFiles } from '../theme/type';
+import { fontFiles } from '../theme/fonts';
 
 /** What a phone and a browser do differently around the app. `shell.web.ts` is the browser's side. */
 

@@ -1,14 +1,9 @@
-import { loadAsync } from 'expo-font';
 import { useWording } from '../context/preferences';
 import { showToast } from '../context/toasts';
-import { fontFiles } from '../theme/type';
 import type * as Phone from './shell';
 
-/** The browser swaps fonts in as they arrive, so nothing waits for them. */
-export const prepareShell: typeof Phone.prepareShell = () => {
-  loadAsync(fontFiles).catch(console.warn);
-  return Promise.resolve();
-};
+/** There is no splash screen, and `index.web.ts` has already asked for the fonts. */
+export const prepareShell: typeof Phone.prepareShell = () => Promise.resolve();
 
 export const showApp: typeof Phone.showApp = (language) => {
   document.documentElement.lang = language;

@@ -21,6 +21,9 @@ export function startDatabase(): StartingDatabase {
 async function openDriver(onWaiting: () => void): Promise<SqlDriver> {
   await claimStorage(onWaiting);
   const database = await openDatabaseAsync('planner.db');
+  // In a browser the claim keeps other connections away, so a transaction need not check the file or make a new journal.
+  if (process.env.EXPO_OS === 'web')
+    await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
   // Each call crosses to another thread, so a statement is prepared only once.
   const statements = new Map<string, SQLiteStatement>();
 

@@ -22,7 +22,7 @@ export interface SheetProps {
   list?: ReactNode;
 }
 
-/** Open for as long as it is rendered. Close it before navigating: iOS cannot present a screen from under a modal. */
+/** Open for as long as it is rendered. Close it before navigating, or it stays over the next screen. */
 export function Sheet({
   title,
   message,
@@ -49,7 +49,11 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
