@@ -45,7 +45,7 @@ export function CompletionActions({
           />
         )}
       </Card>
-      {pickingDay && <DoneEarlierSheet taskId={task.id} onClose={() => setPickingDay(false)} />}
+      {pickingDay && <DoneEarlierSheet task={task} onClose={() => setPickingDay(false)} />}
     </>
   );
 }

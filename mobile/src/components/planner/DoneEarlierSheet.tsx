@@ -1,5 +1,5 @@
 import { plusDays } from '@hcs/core/planner/days';
-import type { Day } from '@hcs/core/records/model';
+import type { Day, Task } from '@hcs/core/records/model';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { markDoneOn, undoCompletion } from '../../actions/completions';
@@ -14,14 +14,14 @@ import { Sheet } from '../ui/Sheet';
 import { describeDay } from './describe';
 
 interface Props {
-  taskId: string;
+  task: Task;
   onClose: () => void;
 }
 
 /** Back as far as the longest interval: a task done before that is due whichever day it was. */
 const DAYS_AGO = Array.from({ length: 366 }, (_, daysAgo) => daysAgo);
 
-export function DoneEarlierSheet({ taskId, onClose }: Props): ReactElement {
+export function DoneEarlierSheet({ task, onClose }: Props): ReactElement {
   const wording = useWording();
   const board = useBoard();
   const today = useBoardState((state) => state.today);
@@ -29,14 +29,17 @@ export function DoneEarlierSheet({ taskId, onClose }: Props): ReactElement {
   const { t } = wording;
 
   const pick = async (day: Day): Promise<void> => {
-    const before = board.state.lastCompletions.get(taskId)?.id;
-    const id = await markDoneOn(board, taskId, day);
+    const before = board.state.lastCompletions.get(task.id)?.id;
+    const id = await markDoneOn(board, task.id, day);
     const undo = {
       label: t('common.undo'),
       run: () => void undoCompletion(board, id).catch(reportFailedWrite),
     };
     onClose();
-    showToast({ message: t('taskDetail.marked'), action: id === before ? undefined : undo });
+    showToast({
+      message: t('taskDetail.marked', { name: task.name }),
+      action: id === before ? undefined : undo,
+    });
   };
 
   return (

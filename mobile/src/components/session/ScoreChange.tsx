@@ -28,8 +28,12 @@ export function ScoreChange({ planned: { room, score }, before }: Props): ReactE
           {room.name}
         </Text>
         <View style={styles.scores}>
-          <Text tone="second">{before}</Text>
-          <Icon name="arrow-forward" tone="second" size={16} />
+          {before !== score && (
+            <>
+              <Text tone="second">{before}</Text>
+              <Icon name="arrow-forward" tone="second" size={16} />
+            </>
+          )}
           <Text variant="subheading" tone="green">
             {score}
           </Text>

@@ -87,7 +87,7 @@ export const planner: Translation<typeof english> = {
     never: 'Noch nie',
     doneEarlier: 'Schon erledigt',
     pickDay: 'Wann war das?',
-    marked: 'Als erledigt eingetragen.',
+    marked: '„%{name}“ ist als erledigt eingetragen.',
     undo: 'Letztes Mal zurücknehmen',
     undone: 'Das letzte Mal ist zurückgenommen.',
   },

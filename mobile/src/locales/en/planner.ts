@@ -81,7 +81,7 @@ export const planner = {
     never: 'Not yet',
     doneEarlier: 'Done earlier',
     pickDay: 'When did you do it?',
-    marked: 'Marked as done.',
+    marked: '“%{name}” is marked as done.',
     undo: 'Undo last completion',
     undone: 'Last completion undone.',
   },

@@ -84,7 +84,7 @@ export const planner: Translation<typeof english> = {
     never: 'Todavía no',
     doneEarlier: 'Ya la hice',
     pickDay: '¿Cuándo la hiciste?',
-    marked: 'Marcada como hecha.',
+    marked: '«%{name}» marcada como hecha.',
     undo: 'Deshacer la última vez',
     undone: 'Se ha deshecho la última vez.',
   },

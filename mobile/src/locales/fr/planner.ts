@@ -88,7 +88,7 @@ export const planner: Translation<typeof english> = {
     never: 'Pas encore',
     doneEarlier: 'Déjà faite',
     pickDay: 'Quand l’avez-vous faite ?',
-    marked: 'Marquée comme faite.',
+    marked: '« %{name} » est marquée comme faite.',
     undo: 'Annuler la dernière fois',
     undone: 'La dernière fois a été annulée.',
   },

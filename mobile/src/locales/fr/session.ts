@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const session: Translation<typeof english> = {
   session: {
-    start: 'Commencer',
+    start: 'Lancer',
     choose: {
       open: 'Choisir les tâches',
       hint: 'Les raccourcis prennent d’abord les tâches les plus en retard.',

@@ -84,7 +84,7 @@ export const planner: Translation<typeof english> = {
     never: 'Henüz yapılmadı',
     doneEarlier: 'Daha önce yaptım',
     pickDay: 'Ne zaman yaptın?',
-    marked: 'Yapıldı olarak işaretlendi.',
+    marked: '“%{name}” yapıldı olarak işaretlendi.',
     undo: 'Son yapılışı geri al',
     undone: 'Son yapılış geri alındı.',
   },
