@@ -31,6 +31,8 @@ export function InviteCodeField({ code, problem, onChange }: Props): ReactElemen
         cellCount={INVITE_CODE_LENGTH}
         // The stock limit is the number of cells, which would cut a pasted code that has spaces or words around it.
         maxLength={undefined}
+        // With the caret hidden, a phone shows no Paste menu on an empty field.
+        caretHidden={false}
         autoComplete="off"
         blurOnSubmit
         returnKeyType="done"
