@@ -16,6 +16,11 @@ export function ReadOnlyNote(): ReactElement {
         subtitle={t('rooms.readOnlyNote')}
         onPress={() => navigation.navigate('Paywall', { reason: 'rooms' })}
       />
+      <Row
+        icon="swap-horizontal"
+        title={t('chooseRooms.title')}
+        onPress={() => navigation.navigate('ChooseRooms')}
+      />
     </Card>
   );
 }
