@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Animated } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { NATIVE_DRIVER } from '../../theme/metrics';
+import { useOnCue } from '../../hooks/useOnCue';
 
 interface Props {
   /** It plays each time this changes to something truthy. */
@@ -13,16 +12,12 @@ interface Props {
 /** A small swell that says "noticed". It only scales, so nothing around it moves. */
 export function Pop({ on, children }: Props): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
-  const played = useRef(on);
 
-  useEffect(() => {
-    const changed = on !== played.current;
-    played.current = on;
-    if (!changed || !on || useReducedMotion.getState()) return;
+  useOnCue(on, () => {
     const to = (toValue: number, duration: number): Animated.CompositeAnimation =>
-      Animated.timing(scale, { toValue, duration, useNativeDriver: NATIVE_DRIVER });
+      Animated.timing(scale, { toValue, duration, useNativeDriver: true });
     Animated.sequence([to(1.25, 90), to(1, 150)]).start();
-  }, [on, scale]);
+  });
 
   return <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>;
 }
