@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useBoardState } from '../context/BoardContext';
 import { TodayScreen } from '../screens/Home/TodayScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -23,13 +24,16 @@ const Settings = onDemand<object>(
   async () => (await import('../screens/Settings/SettingsScreen')).SettingsScreen,
 );
 
+// A browser's back button retraces every page. Android's goes to Home.
+const BACK = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
 const tabBar = (props: BottomTabBarProps): ReactElement => <FloatingTabBar {...props} />;
 
 export function Tabs(): ReactElement {
   const onboarded = useBoardState((state) => state.docs.onboarded);
   if (!onboarded) return <Onboarding />;
   return (
-    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={tabBar} backBehavior={BACK} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={TodayScreen} />
       <Tab.Screen name="Rooms" component={Rooms} />
       <Tab.Screen name="History" component={History} />

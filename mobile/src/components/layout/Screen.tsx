@@ -9,6 +9,7 @@ import { OfflineNotice } from '../household/OfflineNotice';
 import { ToastHost } from '../ui/ToastHost';
 import { Backdrop } from './Backdrop';
 import { tabBarClearance, UnderBarsContext } from './tabBarClearance';
+import { useKeyboardPlace } from './useKeyboardPlace';
 
 interface Props {
   /** Stays at the top: a `TopBar`. */
@@ -25,6 +26,7 @@ export function Screen({ header, footer, scrolls = true, scrollRef, children }: 
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const root = useKeyboardPlace(focused, !inTabs);
   const clearance = inTabs ? tabBarClearance(insets) : insets.bottom;
   // With no footer to hold up, the page scrolls on under the tab bar or the home bar.
   const underBars = footer ? 0 : clearance;
@@ -32,7 +34,10 @@ export function Screen({ header, footer, scrolls = true, scrollRef, children }: 
   return (
     <Backdrop>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: clearance - underBars }]}>
+        <View
+          ref={root}
+          style={[styles.fill, { paddingTop: insets.top, paddingBottom: clearance - underBars }]}
+        >
           {focused && <OfflineNotice />}
           {header}
           {scrolls ? (

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,6 +42,10 @@ export function Sheet({
     Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: NATIVE_DRIVER }).start();
   }, [translateY]);
 
+  // The browser's back button can change the tab under an open sheet.
+  const screen = use(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
+
   return (
     <Modal
       transparent
@@ -66,6 +71,7 @@ export function Sheet({
           style={[styles.sheet, { paddingBottom: insets.bottom + space.lg, transform: [{ translateY }] }]}
         >
           <View style={styles.handle} />
+          <ToastHost inFlow />
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -81,7 +87,6 @@ export function Sheet({
             {children}
           </ScrollView>
           {list}
-          <ToastHost />
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { showToast, useToasts } from '../../context/toasts';
+import type { Toast } from '../../context/toasts';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
 import { Tap } from './Tap';
@@ -10,8 +11,17 @@ import { Text } from './Text';
 
 const SHOWN_FOR_MS = 7000;
 
+/** A toast moves from screen to screen, and must not start afresh on each. */
+const firstShownAt = new WeakMap<Toast, number>();
+
+interface Props {
+  lift?: number;
+  /** Takes room of its own, where floating would cover a field. */
+  inFlow?: boolean;
+}
+
 /** Shows the toast, floating above whatever follows it. Every screen and sheet has one, since a modal covers the rest. */
-export function ToastHost({ lift = 0 }: { lift?: number }): ReactElement | null {
+export function ToastHost({ lift = 0, inFlow }: Props): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const id = useId();
@@ -24,8 +34,10 @@ export function ToastHost({ lift = 0 }: { lift?: number }): ReactElement | null 
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => showToast(null), SHOWN_FOR_MS);
+    if (!firstShownAt.has(toast)) AccessibilityInfo.announceForAccessibility(toast.message);
+    const since = firstShownAt.get(toast) ?? performance.now();
+    firstShownAt.set(toast, since);
+    const timer = setTimeout(() => showToast(null), since + SHOWN_FOR_MS - performance.now());
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -36,7 +48,7 @@ export function ToastHost({ lift = 0 }: { lift?: number }): ReactElement | null 
   };
   return (
     <View style={styles.anchor}>
-      <View style={[styles.toast, { bottom: space.xs + lift }]}>
+      <View style={[styles.toast, inFlow ? styles.inFlow : [styles.floating, { bottom: space.xs + lift }]]}>
         <Text role="alert" variant="small" style={styles.message}>
           {toast.message}
         </Text>
@@ -52,10 +64,9 @@ export function ToastHost({ lift = 0 }: { lift?: number }): ReactElement | null 
 
 const useStyles = themedStyles((palette) => ({
   anchor: { zIndex: 1 },
+  floating: { position: 'absolute', left: space.md, right: space.md },
+  inFlow: { marginHorizontal: space.md, marginBottom: space.sm },
   toast: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
