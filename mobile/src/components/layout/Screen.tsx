@@ -33,7 +33,11 @@ export function Screen({ header, footer, scrolls = true, scrollRef, children }: 
 
   return (
     <Backdrop>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={underBars - clearance}
+        style={styles.fill}
+      >
         <View
           ref={root}
           style={[styles.fill, { paddingTop: insets.top, paddingBottom: clearance - underBars }]}
