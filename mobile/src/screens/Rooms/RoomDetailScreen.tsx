@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RoomSharing } from '../../components/household/RoomSharing';
 import { MissingScreen } from '../../components/layout/MissingScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -15,16 +16,20 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { useT } from '../../context/preferences';
+import { useCramped } from '../../hooks/useCramped';
 import { usePlannedRoom } from '../../hooks/usePlannedRoom';
 import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme/metrics';
 
 export function RoomDetailScreen({ route, navigation }: ScreenProps<'RoomDetail'>): ReactElement {
   const t = useT();
   const { roomId } = route.params;
   const planned = usePlannedRoom(roomId);
+  const cramped = useCramped();
   if (!planned) return <MissingScreen />;
 
   const { room, tasks, score, overdueCount, readOnly } = planned;
+  const ring = <ScoreRing large score={score} />;
   const addTask = (): void =>
     navigation.navigate(room.kind === 'custom' ? 'TaskEditor' : 'AddTask', { roomId });
 
@@ -45,8 +50,9 @@ export function RoomDetailScreen({ route, navigation }: ScreenProps<'RoomDetail'
         ListHeaderComponent={
           <>
             <Card>
+              {cramped && <View style={styles.ringAbove}>{ring}</View>}
               <Row
-                leading={<ScoreRing large score={score} />}
+                leading={cramped ? undefined : ring}
                 title={overdueCount > 0 ? t('rooms.overdue', { count: overdueCount }) : t('rooms.allFine')}
                 titleVariant="subheading"
                 subtitle={t('rooms.scoreHint')}
@@ -73,3 +79,5 @@ export function RoomDetailScreen({ route, navigation }: ScreenProps<'RoomDetail'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ ringAbove: { alignItems: 'center', padding: space.md } });
