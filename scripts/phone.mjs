@@ -1,13 +1,18 @@
 // Serves the API on this computer's local network address, and starts Expo's dev server pointed at it.
 import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { EXPO_ENV, install, ROOT, run } from './shell.mjs';
 
 await install();
 run('node scripts/build.mjs');
 
-const { lanNetwork } = await import('lan-network');
-const HOST = process.env.HOST ?? (await lanNetwork()).address;
+const isLocalNetwork = ({ address }) => /^(192\.168|10|172\.(1[6-9]|2\d|3[01]))\./.test(address);
+const HOST = process.env.HOST ?? Object.values(networkInterfaces()).flat().find(isLocalNetwork)?.address;
+if (!HOST) {
+  console.error('This computer is not on a local network. Set HOST to an address that the phone can reach.');
+  process.exit(1);
+}
 const PORT = process.env.PORT ?? '4180';
 
 const server = spawn(process.execPath, [join(ROOT, 'dist/server.js')], {

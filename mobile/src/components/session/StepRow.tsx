@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useSessionKit } from '../../context/SessionContext';
 import { size, space } from '../../theme/metrics';
-import { textScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/themed';
+import { LARGE_TEXT } from '../../theme/type';
 import { Icon } from '../ui/Icon';
 import { Mark } from '../ui/Mark';
 import { Tap } from '../ui/Tap';
@@ -71,7 +71,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: size.row + space.xs,
     flexDirection: 'row',
     // In large text a row can be taller than the window, and its box must show with its first line.
-    alignItems: textScale > 1.3 ? 'flex-start' : 'center',
+    alignItems: LARGE_TEXT ? 'flex-start' : 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
