@@ -15,7 +15,7 @@ import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
-import { Note } from './Note';
+import { Notice } from '../ui/Notice';
 import { useEntryObstacle } from './useEntryObstacle';
 
 interface Props {
@@ -62,7 +62,7 @@ export function EntryForm({ title, submitLabel, busy, problem, onSubmit, childre
         </>
       }
     >
-      {obstacle && <Note icon="cloud-offline-outline">{obstacle}</Note>}
+      {obstacle && <Notice icon="cloud-offline-outline" message={obstacle} />}
       <View style={styles.name}>
         <Field
           {...name.field}

@@ -14,7 +14,7 @@ import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import { Note } from './Note';
+import { Notice } from '../ui/Notice';
 import { useEntryObstacle } from './useEntryObstacle';
 
 /** The Household tab of someone who has none. */
@@ -56,7 +56,7 @@ export function Welcome(): ReactElement {
         <Text tone="second" centred style={styles.message}>
           {t('household.intro.message')}
         </Text>
-        {obstacle && <Note icon="cloud-offline-outline">{obstacle}</Note>}
+        {obstacle && <Notice icon="cloud-offline-outline" message={obstacle} />}
         <ButtonPair>
           <Button
             kind="outline"

@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { describeBuying, describeTerms } from './describePlan';
 import { LifetimeSheet } from './LifetimeSheet';
-import { Note } from './Note';
+import { Notice } from '../ui/Notice';
 import { TestStoreLine } from './TestStoreLine';
 import type { Purchases } from './usePurchases';
 
@@ -29,15 +29,15 @@ export function Checkout({ product, status, purchases: { buy, busy, setback } }:
   return (
     <>
       {setback ? (
-        <Note icon="alert-circle-outline" message={t(`setback.${setback}`)} />
+        <Notice icon="alert-circle-outline" message={t(`setback.${setback}`)} />
       ) : status.pending ? (
-        <Note
+        <Notice
           icon="hourglass-outline"
           title={t('standing.pending.title')}
           message={t('standing.pending.message')}
         />
       ) : (
-        retried && <Note icon="card-outline" message={t('endReason.paymentFailed')} />
+        retried && <Notice icon="card-outline" message={t('endReason.paymentFailed')} />
       )}
       <Button
         label={status.pending ? t('paywall.askAgain') : describeBuying(product, t)}

@@ -3,7 +3,7 @@ import type { Product } from '../../billing/billing';
 import { useT } from '../../context/preferences';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { describeBuying, describeTerms } from './describePlan';
-import { Note } from './Note';
+import { Notice } from '../ui/Notice';
 import { TestStoreLine } from './TestStoreLine';
 
 interface Props {
@@ -28,7 +28,7 @@ export function LifetimeSheet({ lifetime, renewing, onBuy, onClose }: Props): Re
       onConfirm={buy}
       onClose={onClose}
     >
-      {renewing && <Note icon="alert-circle-outline" message={t('yourPlan.lifetimeWarning')} />}
+      {renewing && <Notice icon="alert-circle-outline" message={t('yourPlan.lifetimeWarning')} />}
       <TestStoreLine />
     </ConfirmSheet>
   );

@@ -2,7 +2,7 @@ import { hasPlus } from '@hcs/core/plan/status';
 import type { PlanStatus } from '@hcs/core/plan/status';
 import type { ReactElement } from 'react';
 import { useWording } from '../../context/preferences';
-import { Note } from './Note';
+import { Notice } from '../ui/Notice';
 
 interface Props {
   status: PlanStatus;
@@ -21,20 +21,20 @@ export function PlanNotes({ status, unreachable }: Props): ReactElement {
   return (
     <>
       {unreachable && (
-        <Note icon="cloud-offline-outline" title={t('yourPlan.unreachable.title')} message={outage} />
+        <Notice icon="cloud-offline-outline" title={t('yourPlan.unreachable.title')} message={outage} />
       )}
       {alsoShared && (
-        <Note
+        <Notice
           icon="people-outline"
           title={t('yourPlan.alsoShared.title')}
           message={t(renewing && !spare ? 'yourPlan.alsoShared.paying' : 'yourPlan.alsoShared.paid')}
         />
       )}
       {renewing && spare && (
-        <Note icon="card-outline" title={t('yourPlan.spare.title')} message={t('yourPlan.spare.message')} />
+        <Notice icon="card-outline" title={t('yourPlan.spare.title')} message={t('yourPlan.spare.message')} />
       )}
       {pending && standing.kind !== 'pending' && (
-        <Note
+        <Notice
           icon="hourglass-outline"
           title={t('standing.pending.title')}
           message={t(`product.${pending}.name`)}

@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { LifetimeSheet } from './LifetimeSheet';
-import { Note } from './Note';
+import { Notice } from '../ui/Notice';
 import { useBilling } from './useBilling';
 import type { Purchases } from './usePurchases';
 
@@ -56,7 +56,9 @@ export function SubscriptionSection({ status, products, purchases }: Props): Rea
           />
         )}
       </Card>
-      {purchases.setback && <Note icon="alert-circle-outline" message={t(`setback.${purchases.setback}`)} />}
+      {purchases.setback && (
+        <Notice icon="alert-circle-outline" message={t(`setback.${purchases.setback}`)} />
+      )}
       {switching && lifetime && (
         <LifetimeSheet
           lifetime={lifetime}

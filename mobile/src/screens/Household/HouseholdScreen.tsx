@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { InviteCard } from '../../components/household/InviteCard';
 import { LeaveCard } from '../../components/household/LeaveCard';
 import { MemberList } from '../../components/household/MemberList';
-import { Note } from '../../components/household/Note';
+import { Notice } from '../../components/ui/Notice';
 import { useWaitingCount } from '../../components/household/useWaitingCount';
 import { Welcome } from '../../components/household/Welcome';
 import { PageTitle } from '../../components/layout/PageTitle';
@@ -29,9 +29,10 @@ export function HouseholdScreen(): ReactElement {
       {household ? (
         <>
           {!household.ownerHasPlus && (
-            <Note icon="information-circle-outline">
-              {t(`household.lapsed.${owner ? 'owner' : 'member'}`)}
-            </Note>
+            <Notice
+              icon="information-circle-outline"
+              message={t(`household.lapsed.${owner ? 'owner' : 'member'}`)}
+            />
           )}
           <Card>
             <Row
@@ -47,7 +48,7 @@ export function HouseholdScreen(): ReactElement {
           <InviteCard household={household} owner={owner} />
           <MemberList household={household} me={me} />
           <LeaveCard household={household} me={me} />
-          {catchingUp && <Note icon="cloud-download-outline">{t('household.catchingUp')}</Note>}
+          {catchingUp && <Notice icon="cloud-download-outline" message={t('household.catchingUp')} />}
         </>
       ) : (
         <Welcome />

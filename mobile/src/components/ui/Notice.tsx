@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
-import { Icon } from '../ui/Icon';
-import type { IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;
@@ -13,8 +13,8 @@ interface Props {
   message: string;
 }
 
-/** Something about the plan that needs attention. It is read out when it appears. */
-export function Note({ icon, title, message }: Props): ReactElement {
+/** Something that needs attention, or why something is not available. It is read out when it appears. */
+export function Notice({ icon, title, message }: Props): ReactElement {
   const styles = useStyles();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
