@@ -23,6 +23,13 @@
       :focus-visible {
         outline-offset: -2px;
       }
+      [data-tap]:not([aria-disabled='true']) {
+        cursor: pointer;
+        touch-action: manipulation;
+        &:active {
+          opacity: 0.6;
+        }
+      }
     </style>
     <script type="module" src="/index.web.ts"></script>
   </head>

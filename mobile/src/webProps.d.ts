@@ -1,4 +1,3 @@
-import type { KeyboardEvent } from 'react';
 import 'react-native';
 
 // Props that react-native-web understands and a phone ignores.
@@ -11,8 +10,5 @@ declare module 'react-native' {
   }
   interface ViewProps {
     inert?: boolean;
-  }
-  interface PressableProps {
-    onKeyDown?: (event: KeyboardEvent) => void;
   }
 }

@@ -1,38 +1,28 @@
-import type { KeyboardEvent, ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
-import { size } from '../../theme/metrics';
+import type { ReactElement, Ref } from 'react';
+import { Pressable } from 'react-native';
+import type { View, ViewProps } from 'react-native';
+import { tapStyles } from './tapStyles';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TapProps extends ViewProps {
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+  disabled?: boolean;
   ref?: Ref<View>;
 }
 
-/** The base of every control: a role, room for a thumb, a pressed look, and the keyboard. */
+/** The base of every control: a role, room for a thumb, and a pressed look. */
 export function Tap({ role = 'button', style, onPress, disabled, ...rest }: TapProps): ReactElement {
-  // react-native-web answers the space bar on buttons only.
-  const pressOnSpace = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || disabled) return;
-    event.preventDefault();
-    if (!event.repeat) onPress();
-  };
-
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      onKeyDown={role === 'button' ? undefined : pressOnSpace}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        tapStyles.target,
+        style,
+        pressed && tapStyles.pressed,
+        disabled && tapStyles.disabled,
+      ]}
       {...rest}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  target: { minHeight: size.target, minWidth: size.target },
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.5 },
-});
