@@ -3,12 +3,8 @@ import { startProcess } from '../backend/test/serverProcess';
 import { button, expect, test } from './support/app';
 
 test('the script behind npm start serves the app and the API', async ({ page }, info) => {
-  const { PATH = '', EXPO_PUBLIC_API_URL } = process.env;
-  const settings = {
-    PATH,
-    DATA_DIR: info.outputPath('data'),
-    ...(EXPO_PUBLIC_API_URL && { EXPO_PUBLIC_API_URL }),
-  };
+  const settings = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATA_DIR: info.outputPath('data') };
+  delete settings.DATABASE_URL;
   const server = await startProcess(join(__dirname, '../scripts/start.mjs'), settings);
   try {
     await page.goto(server.url);
