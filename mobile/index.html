@@ -23,7 +23,32 @@
       :focus-visible {
         outline-offset: -2px;
       }
-      [data-tap]:not([aria-disabled='true']) {
+      /* React Native's defaults for a view and for text. :where lets any other rule win. */
+      :where(.box, .words) {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+        position: relative;
+        z-index: 0;
+        background: none;
+      }
+      :where(.words) {
+        font-weight: normal;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .tap:not([aria-disabled='true']) {
         cursor: pointer;
         touch-action: manipulation;
         &:active {

@@ -31,7 +31,10 @@ export function searchBoard(rooms: readonly PlannedRoom[], query: string): RoomG
   const words = foldForSearch(query).split(' ');
   return rooms.flatMap((room) => {
     const rest = words.filter((word) => !foldedName(room.room).includes(word));
-    const tasks = room.tasks.filter(({ task }) => rest.every((word) => foldedName(task).includes(word)));
+    const tasks = rest.reduce(
+      (found, word) => found.filter(({ task }) => foldedName(task).includes(word)),
+      room.tasks,
+    );
     return tasks.length > 0 || rest.length === 0 ? [{ room, tasks }] : [];
   });
 }

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { tabBarLift } from '../components/layout/tabBarClearance';
+import { Box } from '../components/ui/hosts';
 import { useT } from '../context/preferences';
 import { radius, size, space } from '../theme/metrics';
 import { themedStyles, usePalette } from '../theme/themed';
@@ -18,13 +19,13 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const slot = (width - 2 * space.xxs) / state.routes.length;
 
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={t('tabs.label')}
       style={[styles.bar, { width, bottom: tabBarLift(insets) }]}
     >
       <BlurView tint={scheme} intensity={20} style={StyleSheet.absoluteFill} />
-      <View role="tablist" style={styles.tabs}>
+      <Box role="tablist" style={styles.tabs}>
         <Slide x={state.index * slot} style={[styles.capsule, { width: slot }]} />
         {state.routes.map(({ key, name }, index) => (
           <TabButton
@@ -34,8 +35,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
             onPress={() => navigation.navigate(name)}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

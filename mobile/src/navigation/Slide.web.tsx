@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../components/ui/hosts';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import type * as Phone from './Slide';
 
@@ -12,5 +12,5 @@ const SPRING = {
 /** In a browser `Animated` runs on the main thread, just when that is busy opening the tab. CSS does not. */
 export const Slide: typeof Phone.Slide = function Slide({ x, style }): ReactElement {
   const motion = useReducedMotion() ? {} : SPRING;
-  return <View style={[style, { ...motion, transform: [{ translateX: x }] }]} />;
+  return <Box style={[style, { ...motion, transform: [{ translateX: x }] }]} />;
 };

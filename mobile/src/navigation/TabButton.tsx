@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useWaitingCount } from '../components/household/useWaitingCount';
+import { Box } from '../components/ui/hosts';
 import { Icon } from '../components/ui/Icon';
 import { Tap } from '../components/ui/Tap';
 import { Text } from '../components/ui/Text';
@@ -41,10 +41,10 @@ export function TabButton({ name, active, onPress }: Props): ReactElement {
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
+      <Box>
         <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={cramped ? 26 : 22} tone={tone} />
-        {count > 0 && <View style={styles.dot} />}
-      </View>
+        {count > 0 && <Box style={styles.dot} />}
+      </Box>
       {/* Five labels cannot grow with the text size, so where they would not fit the icons stand alone. */}
       {!cramped && (
         <Text

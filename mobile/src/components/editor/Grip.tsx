@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import { size } from '../../theme/metrics';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 
 /** What a step is dragged by. Screen readers and keyboards use Move up and Move down in the step's menu. */
 export function Grip({ testID }: { testID?: string }): ReactElement {
   return (
-    <View testID={testID} style={[styles.grip, Platform.OS === 'web' && GRABBABLE]}>
+    <Box testID={testID} style={[styles.grip, Platform.OS === 'web' && GRABBABLE]}>
       <Icon name="reorder-two-outline" size={22} tone="second" />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { radius } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import type { IconName } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Tap } from '../ui/Tap';
@@ -19,9 +19,9 @@ export function HazardChip({ label, spoken, icon, tone = 'safety', onPress }: Pr
   const styles = useStyles();
   return (
     <Tap aria-label={spoken} onPress={onPress} style={styles.target}>
-      <View style={[styles.edge, styles[tone]]}>
+      <Box style={[styles.edge, styles[tone]]}>
         <Pill large label={label} icon={icon} tone={tone} />
-      </View>
+      </Box>
     </Tap>
   );
 }

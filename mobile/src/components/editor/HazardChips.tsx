@@ -3,10 +3,11 @@ import type { HazardKey } from '@hcs/core/safety/hazards';
 import type { SafetyText } from '@hcs/core/safety/text';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { space } from '../../theme/metrics';
 import { WhySheet } from '../safety/WhySheet';
+import { Box } from '../ui/hosts';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { HazardChip } from './HazardChip';
@@ -29,7 +30,7 @@ export function HazardChips({ hazards, saved, text, onAdd, onRemove }: Props): R
 
   return (
     <Section title={t('hazards.title')}>
-      <View role="group" aria-label={t('hazards.title')} style={styles.chips}>
+      <Box role="group" aria-label={t('hazards.title')} style={styles.chips}>
         {[...locked, ...unsaved].map((hazard) => {
           const { name } = text.hazards[hazard];
           const isLocked = locked.includes(hazard);
@@ -50,7 +51,7 @@ export function HazardChips({ hazards, saved, text, onAdd, onRemove }: Props): R
           tone="green"
           onPress={onAdd}
         />
-      </View>
+      </Box>
       {hint && (
         <Text variant="small" tone="second">
           {t(hint)}

@@ -2,12 +2,13 @@ import { moveStep } from '@hcs/core/editor/form';
 import { LIMITS } from '@hcs/core/records/limits';
 import { useDeferredValue, useState } from 'react';
 import type { ReactElement, RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ScrollView } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useLoaded } from '../../hooks/useLoaded';
 import { size, space } from '../../theme/metrics';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Tap } from '../ui/Tap';
@@ -54,9 +55,9 @@ export function OwnSteps({ state, scrollRef }: Props): ReactElement {
             steps.map(({ id }) => <StepRow key={id} id={id} handle={<Grip />} waiting />)
           )}
           <Tap disabled={full || !dragging} onPress={addStep} style={styles.add}>
-            <View style={styles.plus}>
+            <Box style={styles.plus}>
               <Icon name="add-circle-outline" size={22} tone="green" />
-            </View>
+            </Box>
             <Text variant="bodyStrong" tone="green" style={styles.label}>
               {t('editor.addStep')}
             </Text>

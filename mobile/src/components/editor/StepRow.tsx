@@ -1,11 +1,11 @@
 import { LIMITS } from '@hcs/core/records/limits';
 import { use, useId } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/themed';
 import { typeStyles } from '../../theme/type';
+import { Box } from '../ui/hosts';
 import { IconButton } from '../ui/IconButton';
 import { Problem } from '../ui/Problem';
 import { GrowingInput } from './GrowingInput';
@@ -33,9 +33,9 @@ export function StepRow({ id, handle, waiting }: Props): ReactElement | null {
   const continues = number === form.steps.length && step.text.trim() !== '';
 
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {handle}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <GrowingInput
           ref={inputRef(id)}
           aria-label={t('editor.step', { number })}
@@ -54,11 +54,11 @@ export function StepRow({ id, handle, waiting }: Props): ReactElement | null {
           style={styles.input}
         />
         {problem ? (
-          <View style={styles.problem}>
+          <Box style={styles.problem}>
             <Problem id={problemId}>{problem}</Problem>
-          </View>
+          </Box>
         ) : null}
-      </View>
+      </Box>
       <IconButton
         icon="ellipsis-vertical"
         tone="second"
@@ -66,7 +66,7 @@ export function StepRow({ id, handle, waiting }: Props): ReactElement | null {
         disabled={waiting}
         onPress={() => list.openMenu(id)}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -2,12 +2,13 @@ import type { HazardId } from '@hcs/core/safety/hazards';
 import type { SafetyText } from '@hcs/core/safety/text';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useCramped } from '../../hooks/useCramped';
 import { size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { HazardChip } from './HazardChip';
@@ -32,11 +33,11 @@ export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): Re
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <View aria-live="polite" style={styles.bar}>
+      <Box aria-live="polite" style={styles.bar}>
         <Text variant="captionStrong" tone="safety" style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.chips, !cramped && styles.besideClose]}>
+        <Box style={[styles.chips, !cramped && styles.besideClose]}>
           {shown.map((hazard) => (
             <HazardChip
               key={hazard}
@@ -45,7 +46,7 @@ export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): Re
               onPress={() => onChoose(hazard)}
             />
           ))}
-        </View>
+        </Box>
         <IconButton
           icon="close"
           tone="second"
@@ -53,7 +54,7 @@ export function SuggestionBar({ hazards, text, onChoose, onDismiss }: Props): Re
           onPress={onDismiss}
           style={styles.close}
         />
-      </View>
+      </Box>
     </Card>
   );
 }

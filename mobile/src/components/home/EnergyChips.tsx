@@ -2,10 +2,11 @@ import { ENERGY_CHIPS, minutesAllowedBy } from '@hcs/core/planner/agenda';
 import type { EnergyChip } from '@hcs/core/planner/agenda';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { space } from '../../theme/metrics';
 import { Chip } from '../ui/Chip';
+import { Box } from '../ui/hosts';
 
 interface Props {
   chosen: EnergyChip | null;
@@ -15,7 +16,7 @@ interface Props {
 export const EnergyChips = memo(function EnergyChips({ chosen, onChange }: Props): ReactElement {
   const t = useT();
   return (
-    <View role="group" aria-label={t('home.chips')} style={styles.chips}>
+    <Box role="group" aria-label={t('home.chips')} style={styles.chips}>
       {ENERGY_CHIPS.map((count) => (
         <Chip
           key={count}
@@ -26,7 +27,7 @@ export const EnergyChips = memo(function EnergyChips({ chosen, onChange }: Props
           style={styles.chip}
         />
       ))}
-    </View>
+    </Box>
   );
 });
 

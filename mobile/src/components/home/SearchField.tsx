@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { useT } from '../../context/preferences';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/themed';
 import { typeStyles } from '../../theme/type';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
@@ -12,11 +14,11 @@ interface Props {
   onChange: (query: string) => void;
 }
 
-export function SearchField({ query, onChange }: Props): ReactElement {
+export const SearchField = memo(function SearchField({ query, onChange }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       <TextInput
         aria-label={t('home.search')}
         placeholder={t('home.search')}
@@ -28,9 +30,9 @@ export function SearchField({ query, onChange }: Props): ReactElement {
         returnKeyType="search"
         style={[styles.input, query !== '' && styles.clearable]}
       />
-      <View style={styles.glass}>
+      <Box style={styles.glass}>
         <Icon name="search-outline" tone="second" />
-      </View>
+      </Box>
       {query !== '' && (
         <IconButton
           icon="close-circle"
@@ -40,9 +42,9 @@ export function SearchField({ query, onChange }: Props): ReactElement {
           style={styles.clear}
         />
       )}
-    </View>
+    </Box>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   box: { justifyContent: 'center' },

@@ -1,7 +1,7 @@
 import type { Assignment, AssignmentStatus } from '@hcs/core/records/model';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { answerAssignment, withdrawAssignment } from '../../actions/assignments';
 import { useBoard, useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Box } from '../ui/hosts';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import type { RowProps } from '../ui/Row';
@@ -51,12 +52,12 @@ export function AssignmentCard({ assignment, ...row }: Props): ReactElement {
           badges={<Pill icon={icon} tone={TONES[status]} label={t(`assignments.status.${status}`)} />}
         />
         {asked && (
-          <View style={styles.answers}>
+          <Box style={styles.answers}>
             <ButtonPair>
               <Button kind="outline" label={t('assignments.reject')} onPress={answer('rejected')} />
               <Button label={t('assignments.accept')} onPress={answer('accepted')} />
             </ButtonPair>
-          </View>
+          </Box>
         )}
         {open && mine && !asked && (
           // It takes the place of Accept, so it asks first: a double tap must not give the task away.

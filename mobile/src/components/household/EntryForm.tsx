@@ -3,7 +3,7 @@ import { LIMITS } from '@hcs/core/records/limits';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { TextInput } from 'react-native';
 import { useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
@@ -13,6 +13,7 @@ import { Screen } from '../layout/Screen';
 import { TopBar } from '../layout/TopBar';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { Box } from '../ui/hosts';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 import { Notice } from '../ui/Notice';
@@ -63,7 +64,7 @@ export function EntryForm({ title, submitLabel, busy, problem, onSubmit, childre
       }
     >
       {obstacle && <Notice icon="cloud-offline-outline" message={obstacle} />}
-      <View style={styles.name}>
+      <Box style={styles.name}>
         <Field
           {...name.field}
           ref={nameInput}
@@ -74,7 +75,7 @@ export function EntryForm({ title, submitLabel, busy, problem, onSubmit, childre
         <Text variant="small" tone="second">
           {t('household.yourNameHint')}
         </Text>
-      </View>
+      </Box>
       {children}
     </Screen>
   );

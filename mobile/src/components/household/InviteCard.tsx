@@ -3,7 +3,6 @@ import type { Household } from '@hcs/core/records/model';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { showToast } from '../../context/toasts';
 import { shareText } from '../../platform/shareText';
@@ -12,6 +11,7 @@ import { themedStyles } from '../../theme/themed';
 import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { ServerSheet } from './ServerSheet';
@@ -40,11 +40,11 @@ export function InviteCard({ household: { code, members, ownerHasPlus }, owner }
   return (
     <Section title={t('household.code.title')}>
       <Card padded>
-        <View style={styles.box}>
+        <Box style={styles.box}>
           <Text selectable variant="title" tone="green" centred style={styles.code}>
             {grouped}
           </Text>
-        </View>
+        </Box>
         {ownerHasPlus && (
           <Text variant="small" tone="second" centred>
             {t(members.length < LIMITS.householdMembers ? 'household.code.hint' : 'household.code.full')}

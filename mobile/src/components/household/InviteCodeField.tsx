@@ -1,11 +1,11 @@
 import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@hcs/core/sync/inviteCode';
 import { useId } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { useT } from '../../context/preferences';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { Problem } from '../ui/Problem';
 import { Text } from '../ui/Text';
 
@@ -20,7 +20,7 @@ export function InviteCodeField({ code, problem, onChange }: Props): ReactElemen
   const styles = useStyles();
   const problemId = useId();
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <Text variant="smallStrong" tone="second">
         {t('household.code.title')}
       </Text>
@@ -40,7 +40,7 @@ export function InviteCodeField({ code, problem, onChange }: Props): ReactElemen
         onChangeText={(typed) => onChange(normalizeInviteCode(typed).slice(0, INVITE_CODE_LENGTH))}
         rootStyle={styles.cells}
         renderCell={({ index, symbol, isFocused }) => (
-          <View
+          <Box
             key={index}
             aria-hidden
             style={[
@@ -53,14 +53,14 @@ export function InviteCodeField({ code, problem, onChange }: Props): ReactElemen
             <Text variant="subheading" maxFontSizeMultiplier={1.3} style={styles.symbol}>
               {symbol}
             </Text>
-          </View>
+          </Box>
         )}
       />
       {problem ? <Problem id={problemId}>{problem}</Problem> : null}
       <Text variant="small" tone="second">
         {t('household.join.hint')}
       </Text>
-    </View>
+    </Box>
   );
 }
 

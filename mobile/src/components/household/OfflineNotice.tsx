@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
 import { useSyncStatus } from '../../sync/status';
 import { size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -16,12 +16,12 @@ export function OfflineNotice(): ReactElement | null {
   const inHousehold = useBoardState((state) => state.docs.household !== null);
   if (!offline || !inHousehold) return null;
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <Box aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} tone="safety" />
       <Text variant="smallStrong" tone="safety" style={styles.words}>
         {t('household.offline')}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { closeDeparture } from '../../actions/sharing';
 import { useBoard, useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
@@ -12,6 +12,7 @@ import { space } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Notice } from '../ui/Notice';
@@ -47,9 +48,9 @@ export function Welcome(): ReactElement {
         </Card>
       )}
       <Card padded style={styles.card}>
-        <View style={styles.picture}>
+        <Box style={styles.picture}>
           <IconTile name="people-outline" large />
-        </View>
+        </Box>
         <Text variant="heading" level={2} centred>
           {t('household.intro.title')}
         </Text>

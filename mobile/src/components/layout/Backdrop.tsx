@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { size } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/themed';
 import { Gradient } from '../ui/Gradient';
+import { Box } from '../ui/hosts';
 
 /** The wash behind every screen, with the content in a centred column. */
 export function Backdrop({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.window}>
+    <Box style={styles.window}>
       <Gradient colors={usePalette().backdrop} />
-      <View role="main" style={styles.column}>
+      <Box role="main" style={styles.column}>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

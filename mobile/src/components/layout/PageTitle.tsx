@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme/metrics';
 import { Eyebrow } from '../ui/Eyebrow';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -16,15 +17,15 @@ interface Props {
 
 export function PageTitle({ eyebrow, title, tab, top = tab, aside }: Props): ReactElement {
   return (
-    <View style={[styles.line, top && styles.top]}>
-      <View style={styles.words}>
+    <Box style={[styles.line, top && styles.top]}>
+      <Box style={styles.words}>
         {eyebrow ? <Eyebrow>{eyebrow}</Eyebrow> : null}
         <Text variant={tab ? 'display' : 'title'} level={1}>
           {title}
         </Text>
-      </View>
+      </Box>
       {aside}
-    </View>
+    </Box>
   );
 }
 

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme/metrics';
 import { OfflineNotice } from '../household/OfflineNotice';
+import { Box } from '../ui/hosts';
 import { ToastHost } from '../ui/ToastHost';
 import { Backdrop } from './Backdrop';
 import { tabBarClearance, UnderBarsContext } from './tabBarClearance';
@@ -57,7 +58,7 @@ export function Screen({ header, footer, scrolls = true, scrollRef, children }: 
             <UnderBarsContext value={underBars}>{children}</UnderBarsContext>
           )}
           {focused && <ToastHost lift={underBars} />}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Box style={styles.footer}>{footer}</Box> : null}
         </View>
       </KeyboardAvoidingView>
     </Backdrop>

@@ -1,5 +1,5 @@
-import { use } from 'react';
-import type { ReactElement, Ref } from 'react';
+import { createContext, use, useMemo } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { FlatListProps } from 'react-native';
 import { size, space } from '../../theme/metrics';
@@ -8,20 +8,40 @@ import { UnderBarsContext } from './tabBarClearance';
 /** About as many rows as a phone shows under a header. */
 export const SCREENFUL = 7;
 
+interface Ends {
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+interface Props<Item> extends Ends, Omit<FlatListProps<Item>, 'ListHeaderComponent' | 'ListFooterComponent'> {
+  ref?: Ref<FlatList<Item>>;
+}
+
+// These go past the list, which would otherwise draw every row again whenever one of them changed.
+const EndsContext = createContext<Ends>({});
+const Header = (): ReactNode => use(EndsContext).header;
+const Footer = (): ReactNode => use(EndsContext).footer;
+
 /** A virtual list that fills a `Screen`. It draws one screenful first, so its length costs nothing. */
-export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }): ReactElement {
+export function ScreenList<Item>({ header, footer, ...list }: Props<Item>): ReactElement {
+  const underBars = use(UnderBarsContext);
+  const content = useMemo(() => [styles.content, { paddingBottom: space.md + underBars }], [underBars]);
   return (
-    <FlatList
-      tabIndex={0}
-      initialNumToRender={SCREENFUL}
-      maxToRenderPerBatch={4}
-      windowSize={4}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: space.md + use(UnderBarsContext) }]}
-      ListHeaderComponentStyle={styles.header}
-      ListFooterComponentStyle={styles.footer}
-      {...props}
-    />
+    <EndsContext value={{ header, footer }}>
+      <FlatList
+        tabIndex={0}
+        initialNumToRender={SCREENFUL}
+        maxToRenderPerBatch={SCREENFUL}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={content}
+        ListHeaderComponent={header ? Header : null}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={footer ? Footer : null}
+        ListFooterComponentStyle={styles.footer}
+        {...list}
+      />
+    </EndsContext>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useGoBack } from '../../navigation/useGoBack';
 import { size, space } from '../../theme/metrics';
+import { Box } from '../ui/hosts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -22,13 +23,13 @@ export function TopBar({ title, closes, onLeave, children, action }: Props): Rea
   const t = useT();
   const goBack = useGoBack();
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       <IconButton
         icon={closes ? 'close' : 'chevron-back'}
         label={t(closes ? 'common.close' : 'common.back')}
         onPress={onLeave ?? goBack}
       />
-      <View style={styles.middle}>
+      <Box style={styles.middle}>
         {title ? (
           <Text variant="subheading" level={1}>
             {title}
@@ -36,9 +37,9 @@ export function TopBar({ title, closes, onLeave, children, action }: Props): Rea
         ) : (
           children
         )}
-      </View>
-      {action ? <View style={styles.action}>{action}</View> : null}
-    </View>
+      </Box>
+      {action ? <Box style={styles.action}>{action}</Box> : null}
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useT } from '../../context/preferences';
 import { textScale } from '../../theme/textScale';
 import { usePalette } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -20,7 +21,7 @@ export function ScoreRing({ score, large }: Props): ReactElement {
   const width = (large ? 84 : 46) * Math.min(Math.max(textScale, 1), 1.6);
   const stroke = score >= 80 ? palette.accent : score >= 50 ? palette.amber : palette.dangerText;
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={t('common.score', { score })}
@@ -33,7 +34,7 @@ export function ScoreRing({ score, large }: Props): ReactElement {
         )}
       </Svg>
       <Text variant={large ? 'heading' : 'captionStrong'}>{score}</Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,13 @@
 import type { Session } from '@hcs/core/records/model';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBoardState } from '../../context/BoardContext';
 import { useWording } from '../../context/preferences';
 import { useMemberName } from '../../hooks/useMemberName';
 import { space } from '../../theme/metrics';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -35,17 +36,17 @@ export const SessionCard = memo(function SessionCard({ session }: { session: Ses
         subtitle={facts.filter(Boolean).join(' · ')}
       />
       {tasks.length > 0 && (
-        <View style={styles.tasks}>
+        <Box style={styles.tasks}>
           {tasks.map(({ completionId, name, roomName }) => (
-            <View key={completionId} style={styles.task}>
+            <Box key={completionId} style={styles.task}>
               <Icon name="checkmark" size={16} tone="green" />
               <Text variant="small" style={styles.name}>
                 {name}
                 <Text variant="small" tone="second">{` · ${roomName}`}</Text>
               </Text>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
     </Card>
   );

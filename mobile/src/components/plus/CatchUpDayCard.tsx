@@ -1,11 +1,12 @@
 import type { CatchUpDay } from '@hcs/core/vacation/ending';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWording } from '../../context/preferences';
 import { space } from '../../theme/metrics';
 import { ROOM_ICONS } from '../planner/roomIcons';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 
@@ -13,7 +14,7 @@ export function CatchUpDayCard({ day, tasks }: CatchUpDay): ReactElement {
   const { t, formatDay } = useWording();
   const navigation = useNavigation();
   return (
-    <View style={styles.day}>
+    <Box style={styles.day}>
       <Section title={formatDay(day, 'long')}>
         <Card>
           {tasks.map(({ task, room }) => (
@@ -27,7 +28,7 @@ export function CatchUpDayCard({ day, tasks }: CatchUpDay): ReactElement {
           ))}
         </Card>
       </Section>
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { PlanStatus } from '@hcs/core/plan/status';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Product } from '../../billing/billing';
 import { useT } from '../../context/preferences';
 import { Button } from '../ui/Button';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 import { describeBuying, describeTerms } from './describePlan';
 import { LifetimeSheet } from './LifetimeSheet';
@@ -45,12 +45,12 @@ export function Checkout({ product, status, purchases: { buy, busy, setback } }:
         aria-busy={busy}
         onPress={retried && product.id === 'lifetime' ? () => setWarning(true) : pay}
       />
-      <View>
+      <Box>
         <Text variant="caption" tone="second" centred>
           {describeTerms(product, t)}
         </Text>
         <TestStoreLine />
-      </View>
+      </Box>
       {warning && <LifetimeSheet renewing lifetime={product} onBuy={pay} onClose={() => setWarning(false)} />}
     </>
   );

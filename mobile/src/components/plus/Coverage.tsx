@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { space } from '../../theme/metrics';
 import { Button } from '../ui/Button';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 import { AlreadyBoughtSheet } from './AlreadyBoughtSheet';
 
@@ -17,7 +18,7 @@ export function Coverage({ shareable, onRestore }: Props): ReactElement {
   const t = useT();
   const [open, setOpen] = useState(false);
   return (
-    <View>
+    <Box>
       <Text variant="small" tone="second" centred style={styles.line}>
         {t(shareable ? 'paywall.coversFamily' : 'paywall.coversYou')}
       </Text>
@@ -30,7 +31,7 @@ export function Coverage({ shareable, onRestore }: Props): ReactElement {
         />
       )}
       {open && <AlreadyBoughtSheet onRestore={onRestore} onClose={() => setOpen(false)} />}
-    </View>
+    </Box>
   );
 }
 

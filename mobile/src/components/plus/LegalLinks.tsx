@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { LEGAL_PAGES } from '../../screens/Plus/routes';
 import { space } from '../../theme/metrics';
+import { Box } from '../ui/hosts';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 
@@ -11,7 +12,7 @@ export function LegalLinks(): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   return (
-    <View style={styles.links}>
+    <Box style={styles.links}>
       {LEGAL_PAGES.map((page) => (
         <Tap key={page} onPress={() => navigation.navigate(page)} style={styles.link}>
           <Text variant="caption" tone="second" style={styles.underlined}>
@@ -19,7 +20,7 @@ export function LegalLinks(): ReactElement {
           </Text>
         </Tap>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { dismissPlanNotice } from '../../actions/planNotice';
 import { useBoard, useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
@@ -9,6 +9,7 @@ import { space } from '../../theme/metrics';
 import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { LapseChanges } from './LapseChanges';
@@ -27,12 +28,12 @@ export function PlanNoticeCard(): ReactElement | null {
   const reason = lapsed && t(`endReason.${notice.reason ?? 'notListed'}`);
   return (
     <Card padded>
-      <View style={styles.heading}>
+      <Box style={styles.heading}>
         <IconTile name={lapsed ? 'leaf-outline' : 'people'} />
         <Text variant="subheading" level={2} style={styles.title}>
           {t(lapsed ? 'standing.ended.title' : 'standing.family.title')}
         </Text>
-      </View>
+      </Box>
       <Text variant="small" tone="second">
         {reason ? `${reason} ${t('planNotice.nothingDeleted')}` : t('standing.family.message')}
       </Text>

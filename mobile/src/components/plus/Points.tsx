@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme/metrics';
 import { typeStyles } from '../../theme/type';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,18 +20,18 @@ interface Props {
 
 export function Points({ points, variant = 'body' }: Props): ReactElement {
   return (
-    <View role="list" style={styles.list}>
+    <Box role="list" style={styles.list}>
       {points.map(({ text, icon = 'checkmark-circle' }) => (
-        <View key={text} role="listitem" style={styles.point}>
-          <View style={[styles.icon, { height: typeStyles[variant].lineHeight }]}>
+        <Box key={text} role="listitem" style={styles.point}>
+          <Box style={[styles.icon, { height: typeStyles[variant].lineHeight }]}>
             <Icon name={icon} tone="green" size={18} />
-          </View>
+          </Box>
           <Text variant={variant} style={styles.text}>
             {text}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

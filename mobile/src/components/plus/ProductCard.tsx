@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Product } from '../../billing/billing';
 import { useT } from '../../context/preferences';
 import { useCramped } from '../../hooks/useCramped';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { Mark } from '../ui/Mark';
 import { Pill } from '../ui/Pill';
 import { Tap } from '../ui/Tap';
@@ -25,18 +25,18 @@ export function ProductCard({ product, chosen, onChoose }: Props): ReactElement 
   return (
     <Tap role="radio" aria-checked={chosen} onPress={onChoose} style={[styles.card, chosen && styles.chosen]}>
       <Mark round checked={chosen} />
-      <View style={styles.words}>
-        <View style={styles.name}>
+      <Box style={styles.words}>
+        <Box style={styles.name}>
           <Text variant="bodyStrong" style={styles.shrinking}>
             {t(`product.${product.id}.name`)}
           </Text>
           {product.shareable && <Pill icon="people" label={t('paywall.family')} />}
-        </View>
+        </Box>
         {cramped && price}
         <Text variant="caption" tone="second">
           {describeOffer(product, t)}
         </Text>
-      </View>
+      </Box>
       {!cramped && price}
     </Tap>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useCramped } from '../../hooks/useCramped';
 import { size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -21,17 +21,17 @@ export function LockedStepRow({ words, onAskWhy }: Props): ReactElement {
   const label = t('safety.lockedStep', { words });
   const content = (
     <>
-      <View testID="lock">
+      <Box testID="lock">
         <Icon name="lock-closed" size={18} tone="safety" />
-      </View>
-      <View style={[styles.words, !cramped && styles.sideBySide]}>
+      </Box>
+      <Box style={[styles.words, !cramped && styles.sideBySide]}>
         <Text style={!cramped && styles.fill}>{words}</Text>
         {onAskWhy && (
           <Text variant="smallStrong" tone="safety">
             {t('safety.why')}
           </Text>
         )}
-      </View>
+      </Box>
     </>
   );
 
@@ -40,9 +40,9 @@ export function LockedStepRow({ words, onAskWhy }: Props): ReactElement {
       {content}
     </Tap>
   ) : (
-    <View accessible role="group" aria-label={label} style={styles.row}>
+    <Box accessible role="group" aria-label={label} style={styles.row}>
       {content}
-    </View>
+    </Box>
   );
 }
 

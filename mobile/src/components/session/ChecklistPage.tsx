@@ -40,7 +40,7 @@ export function ChecklistPage(): ReactElement {
         renderItem={renderTask}
         initialNumToRender={3}
         maxToRenderPerBatch={1}
-        ListHeaderComponent={ChecklistHeading}
+        header={<ChecklistHeading />}
       />
     </Screen>
   );

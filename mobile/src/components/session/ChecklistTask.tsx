@@ -1,7 +1,6 @@
 import { isAllTicked, isDone } from '@hcs/core/session/progress';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useLive, useSessionKit } from '../../context/SessionContext';
 import { space } from '../../theme/metrics';
@@ -9,6 +8,7 @@ import { textScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/themed';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { ClashWarning } from './ClashWarning';
@@ -35,10 +35,10 @@ export const ChecklistTask = memo(function ChecklistTask({
 
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <View style={!open && styles.folded}>
-        <View style={[styles.head, !open && styles.foldedHead]}>
+      <Box style={!open && styles.folded}>
+        <Box style={[styles.head, !open && styles.foldedHead]}>
           {!open && <Icon name="checkmark-circle" tone="green" size={28} />}
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text variant={open ? 'subheading' : 'bodyStrong'} tone={open ? 'text' : 'second'} level={2}>
               {name}
             </Text>
@@ -47,18 +47,18 @@ export const ChecklistTask = memo(function ChecklistTask({
                 {whereAndHowLong(work.planned, t)}
               </Text>
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
         {open && edited && (
-          <View style={styles.notes}>
+          <Box style={styles.notes}>
             <Note message={t('session.note.edited')} />
-          </View>
+          </Box>
         )}
         {open && <ClashWarning work={work} style={styles.notes} />}
         {open && work.steps.length > 0 && (
-          <View style={styles.steps}>
+          <Box style={styles.steps}>
             <StepChecks taskId={taskId} steps={work.steps} />
-          </View>
+          </Box>
         )}
         {/* One button for both, so that the keyboard keeps its place when the card folds. */}
         <Button
@@ -69,7 +69,7 @@ export const ChecklistTask = memo(function ChecklistTask({
           style={open ? styles.done : styles.undo}
         />
         <Shield />
-      </View>
+      </Box>
     </Card>
   );
 });

@@ -2,10 +2,11 @@ import { ENERGY_CHIPS } from '@hcs/core/planner/agenda';
 import type { PlannedTask } from '@hcs/core/planner/overview';
 import { fitInto, justOne } from '@hcs/core/session/choosing';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { space } from '../../theme/metrics';
 import { Chip } from '../ui/Chip';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -29,7 +30,7 @@ export function ChoiceShortcuts({ tasks, chosen, onPick }: Props): ReactElement 
 
   return (
     <>
-      <View style={styles.chips}>
+      <Box style={styles.chips}>
         {shortcuts.map(({ key, label, picks }) => (
           <Chip
             key={key}
@@ -40,7 +41,7 @@ export function ChoiceShortcuts({ tasks, chosen, onPick }: Props): ReactElement 
             style={styles.chip}
           />
         ))}
-      </View>
+      </Box>
       <Text variant="small" tone="second">
         {t('session.choose.hint')}
       </Text>

@@ -2,10 +2,10 @@ import { describeClash } from '@hcs/core/safety/warnings';
 import { clashesAt } from '@hcs/core/session/prompts';
 import type { Work } from '@hcs/core/session/work';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import { useLive, useSessionKit } from '../../context/SessionContext';
 import { WarningCard } from '../safety/WarningCard';
+import { Box } from '../ui/hosts';
 
 interface Props {
   work: Work;
@@ -23,8 +23,8 @@ export function ClashWarning({ work, style }: Props): ReactElement | null {
   const warnings = clashesAt(state.session, work, findWork).map((clash) => describeClash(clash, safetyText));
   if (warnings.length === 0) return null;
   return (
-    <View style={style}>
+    <Box style={style}>
       <WarningCard warnings={warnings} />
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useLive, useSessionKit } from '../../context/SessionContext';
 import { useCramped } from '../../hooks/useCramped';
@@ -9,6 +8,7 @@ import { styleScale, textScale } from '../../theme/textScale';
 import { themedStyles } from '../../theme/themed';
 import { typeStyles } from '../../theme/type';
 import type { TypeVariant } from '../../theme/type';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Pop } from './Pop';
@@ -27,21 +27,21 @@ export function Encouragement(): ReactElement {
 
   const tone = praise ? 'green' : 'second';
   return (
-    <View style={[styles.card, cramped && styles.cramped, praise && styles.praising]}>
+    <Box style={[styles.card, cramped && styles.cramped, praise && styles.praising]}>
       {!cramped && (
         <Pop on={praise}>
           <Icon name="leaf" tone={tone} size={24} />
         </Pop>
       )}
-      <View role="status" accessible style={styles.words}>
+      <Box role="status" accessible style={styles.words}>
         <Text variant={cramped ? 'smallStrong' : 'subheading'} tone={tone}>
           {line}
         </Text>
         <Text variant={cramped ? 'caption' : 'small'} tone="second">
           {count}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { RunningSession } from '@hcs/core/session/model';
 import { stepsTickedIn } from '@hcs/core/session/progress';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { space } from '../../theme/metrics';
 import { textScale } from '../../theme/textScale';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 
 export function EndingFigures({ session }: { session: RunningSession }): ReactElement {
@@ -22,14 +23,14 @@ export function EndingFigures({ session }: { session: RunningSession }): ReactEl
   return (
     <Card padded style={styles.figures}>
       {figures.map(({ unit, count }) => (
-        <View key={unit} accessible style={styles.figure}>
+        <Box key={unit} accessible style={styles.figure}>
           <Text variant="title" tone="green">
             {count}
           </Text>
           <Text variant="small" tone="second" centred>
             {t(`session.ending.${unit}`, { count })}
           </Text>
-        </View>
+        </Box>
       ))}
     </Card>
   );

@@ -30,7 +30,7 @@ export function EndingPage({ ending }: { ending: NonNullable<LiveSession['ending
         data={done}
         keyExtractor={({ completionId }) => completionId}
         initialNumToRender={3}
-        ListHeaderComponent={<EndingSummary ending={ending} />}
+        header={<EndingSummary ending={ending} />}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === done.length - 1}>
             <Row icon="checkmark" title={item.name} subtitle={item.roomName} />

@@ -10,6 +10,7 @@ import { useStreak } from '../../hooks/useStreak';
 import { size, space } from '../../theme/metrics';
 import { StreakPill } from '../planner/StreakPill';
 import { Card } from '../ui/Card';
+import { Box } from '../ui/hosts';
 import { IconTile } from '../ui/IconTile';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -31,16 +32,16 @@ export function EndingSummary({ ending }: { ending: NonNullable<LiveSession['end
   const cleaned = overview.rooms.filter(({ room }) => cleanedIds.has(room.id));
 
   return (
-    <View style={styles.summary}>
-      <View style={[styles.top, session.done.length === 0 && styles.alone]}>
+    <Box style={styles.summary}>
+      <Box style={[styles.top, session.done.length === 0 && styles.alone]}>
         <IconTile name={session.done.length > 0 ? 'sparkles' : 'leaf'} large />
         <View role="status" {...arrival}>
           <Text variant="title" level={1} centred>
             {lineFor(lines, ending.cue)}
           </Text>
         </View>
-        <View style={styles.streak}>{streak > 0 && <StreakPill />}</View>
-      </View>
+        <Box style={styles.streak}>{streak > 0 && <StreakPill />}</Box>
+      </Box>
       {ending.abandoned ? <Note message={t('session.note.abandoned')} /> : <ForgottenDone />}
       <ChangesNote />
       <EndingFigures session={session} />
@@ -58,7 +59,7 @@ export function EndingSummary({ ending }: { ending: NonNullable<LiveSession['end
         </Section>
       )}
       {session.done.length > 0 && <Section title={t('session.ending.done')} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,16 +1,17 @@
 import type { Work } from '@hcs/core/session/work';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useSessionKit } from '../../context/SessionContext';
 import { size, space } from '../../theme/metrics';
 import { Button } from '../ui/Button';
+import { Box } from '../ui/hosts';
 
 export function FocusButtons({ work }: { work: Work }): ReactElement {
   const t = useT();
   const { controls } = useSessionKit();
   return (
-    <View style={styles.pair}>
+    <Box style={styles.pair}>
       <Button
         kind="outline"
         label={t('session.skip')}
@@ -18,7 +19,7 @@ export function FocusButtons({ work }: { work: Work }): ReactElement {
         style={styles.skip}
       />
       <Button label={t('session.done')} onPress={() => controls.done(work)} style={styles.done} />
-    </View>
+    </Box>
   );
 }
 

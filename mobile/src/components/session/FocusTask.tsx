@@ -9,6 +9,7 @@ import { size, space } from '../../theme/metrics';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Eyebrow } from '../ui/Eyebrow';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 import { ChangesNote } from './ChangesNote';
 import { ClashWarning } from './ClashWarning';
@@ -26,20 +27,20 @@ export function FocusTask({ work }: { work: Work }): ReactElement {
   const { task } = work.planned;
 
   const heading = (
-    <View style={!cramped && styles.pinned}>
-      <View style={styles.over}>
-        <View style={styles.where}>
+    <Box style={!cramped && styles.pinned}>
+      <Box style={styles.over}>
+        <Box style={styles.where}>
           <Eyebrow>{whereAndHowLong(work.planned, t)}</Eyebrow>
-        </View>
+        </Box>
         <UndoLast />
-      </View>
+      </Box>
       <View {...arrival}>
         <Text variant="title" level={1} style={styles.title}>
           {task.name}
         </Text>
       </View>
       <StepProgress work={work} />
-    </View>
+    </Box>
   );
 
   return (

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { announce } from '../../platform/screenReader';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -18,13 +18,13 @@ export function Note({ message, children }: Props): ReactElement {
   const styles = useStyles();
   useEffect(() => announce(message), [message]);
   return (
-    <View style={styles.note}>
+    <Box style={styles.note}>
       <Icon name="information-circle-outline" tone="second" />
       <Text role="alert" variant="small" style={styles.message}>
         {message}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -3,7 +3,7 @@ import { ticksOf, unfinishedTasks } from '@hcs/core/session/progress';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ComponentType, ReactElement } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { useBoard, useBoardState } from '../../context/BoardContext';
 import { pickToStart } from '../../context/pickedWork';
 import { useT } from '../../context/preferences';
@@ -14,6 +14,7 @@ import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { Eyebrow } from '../ui/Eyebrow';
+import { Box } from '../ui/hosts';
 import { Text } from '../ui/Text';
 import type { LeftUnsafeProps } from './LeftUnsafeSheet';
 
@@ -67,13 +68,13 @@ export function PausedSession({ session }: { session: RunningSession }): ReactEl
 
   return (
     <Card padded role="group" aria-label={t('session.paused.title')}>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Eyebrow level={2}>{t('session.paused.title')}</Eyebrow>
         {inHand && <Text variant="subheading">{inHand.name}</Text>}
         <Text variant="small" tone="second">
           {facts.join(' · ')}
         </Text>
-      </View>
+      </Box>
       <ButtonPair>
         <Button kind="outline" label={t('session.finish')} onPress={() => void run(askThenFinish)} />
         <Button label={t('session.paused.resume')} onPress={resume} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 
 interface Props {
   count: number;
@@ -16,7 +16,7 @@ export function ProgressSegments({ count, total }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   return (
-    <View
+    <Box
       role="progressbar"
       accessible
       aria-label={t('session.progress')}
@@ -27,14 +27,14 @@ export function ProgressSegments({ count, total }: Props): ReactElement {
     >
       {total <= MOST_SEGMENTS ? (
         Array.from({ length: total }, (_, index) => (
-          <View key={index} style={[styles.segment, index < count && styles.filled]} />
+          <Box key={index} style={[styles.segment, index < count && styles.filled]} />
         ))
       ) : (
-        <View style={styles.segment}>
-          <View style={[styles.segment, styles.filled, { width: `${(100 * count) / total}%` }]} />
-        </View>
+        <Box style={styles.segment}>
+          <Box style={[styles.segment, styles.filled, { width: `${(100 * count) / total}%` }]} />
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

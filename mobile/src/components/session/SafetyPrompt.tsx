@@ -1,7 +1,7 @@
 import { sumOf } from '@hcs/core/collections';
 import { ticksOf } from '@hcs/core/session/progress';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SafetyQuestion } from '../../actions/session/controls';
 import { useT } from '../../context/preferences';
 import { useLive, useSessionKit } from '../../context/SessionContext';
@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { Eyebrow } from '../ui/Eyebrow';
+import { Box } from '../ui/hosts';
 import { Sheet } from '../ui/Sheet';
 import { Shield } from './Shield';
 import { StepChecks } from './StepChecks';
@@ -44,7 +45,7 @@ export function SafetyPrompt({ question: { intent, open } }: { question: SafetyQ
       message={t(`session.prompt.${MESSAGES[intent]}`)}
       onClose={() => controls.answer(false)}
       footer={
-        <View>
+        <Box>
           <ButtonPair>
             <Button
               kind={allTicked ? 'main' : 'outline'}
@@ -58,18 +59,18 @@ export function SafetyPrompt({ question: { intent, open } }: { question: SafetyQ
             />
           </ButtonPair>
           <Shield />
-        </View>
+        </Box>
       }
     >
       {open.map(({ taskId, taskName, steps }) => (
-        <View key={taskId} style={styles.task}>
+        <Box key={taskId} style={styles.task}>
           {needsNames && <Eyebrow tone="second">{taskName}</Eyebrow>}
           <Card>
             <StepChecks taskId={taskId} steps={steps} />
           </Card>
           {/* A double tap must not tick a safety step that slid in under the finger. */}
           <Shield />
-        </View>
+        </Box>
       ))}
     </Sheet>
   );

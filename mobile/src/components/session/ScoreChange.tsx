@@ -1,9 +1,9 @@
 import type { PlannedRoom } from '@hcs/core/planner/overview';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useT } from '../../context/preferences';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -17,17 +17,17 @@ export function ScoreChange({ planned: { room, score }, before }: Props): ReactE
   const t = useT();
   const styles = useStyles();
   return (
-    <View
+    <Box
       role="img"
       accessible
       aria-label={t('session.ending.scoreChange', { room: room.name, before, after: score })}
       style={styles.room}
     >
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <Text variant="bodyStrong" style={styles.name}>
           {room.name}
         </Text>
-        <View style={styles.scores}>
+        <Box style={styles.scores}>
           {before !== score && (
             <>
               <Text tone="second">{before}</Text>
@@ -37,13 +37,13 @@ export function ScoreChange({ planned: { room, score }, before }: Props): ReactE
           <Text variant="subheading" tone="green">
             {score}
           </Text>
-        </View>
-      </View>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${score}%` }]} />
-        {before < score && <View style={[styles.earlier, { width: `${before}%` }]} />}
-      </View>
-    </View>
+        </Box>
+      </Box>
+      <Box style={styles.track}>
+        <Box style={[styles.fill, { width: `${score}%` }]} />
+        {before < score && <Box style={[styles.earlier, { width: `${before}%` }]} />}
+      </Box>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useLive, useSessionKit } from '../../context/SessionContext';
 import { useCramped } from '../../hooks/useCramped';
 import { useGoHome } from '../../navigation/useGoHome';
 import { TopBar } from '../layout/TopBar';
 import { Button } from '../ui/Button';
+import { Box } from '../ui/hosts';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Shield } from './Shield';
@@ -32,7 +33,7 @@ export function SessionBar({ place, withFinish }: Props): ReactElement {
       closes
       onLeave={goHome}
       action={
-        <View style={styles.actions}>
+        <Box style={styles.actions}>
           {focused || cramped ? (
             <IconButton
               icon={focused ? 'list' : 'leaf-outline'}
@@ -50,16 +51,16 @@ export function SessionBar({ place, withFinish }: Props): ReactElement {
             />
           )}
           {withFinish && (
-            <View>
+            <Box>
               {cramped ? (
                 <IconButton icon="flag-outline" tone="green" label={t('session.finish')} onPress={finish} />
               ) : (
                 <Button kind="plain" label={t('session.finish')} onPress={finish} />
               )}
               <Shield />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       }
     >
       {place ? (

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLive } from '../../context/SessionContext';
 import { space } from '../../theme/metrics';
+import { Box } from '../ui/hosts';
 import { SaveNote } from './SaveNote';
 import { Shield } from './Shield';
 
@@ -10,11 +11,11 @@ export function SessionFooter({ children }: { children: ReactNode }): ReactEleme
   // Lets a browser test wait for the save before it kills the app.
   const testID = useLive(({ saving }) => (saving ? 'session-saving' : 'session-saved'));
   return (
-    <View testID={testID} style={styles.footer}>
+    <Box testID={testID} style={styles.footer}>
       <SaveNote />
       {children}
       <Shield />
-    </View>
+    </Box>
   );
 }
 

@@ -45,7 +45,7 @@ export function SkippedOffer(): ReactElement {
       <ScreenList
         data={skipped}
         keyExtractor={({ task }) => task.id}
-        ListHeaderComponent={
+        header={
           <>
             <View {...arrival}>
               <PageTitle eyebrow={tally} title={t('session.offer.title', { count: skipped.length })} />
@@ -56,7 +56,7 @@ export function SkippedOffer(): ReactElement {
             <ChangesNote />
           </>
         }
-        ListFooterComponent={<UndoLast />}
+        footer={<UndoLast />}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === skipped.length - 1}>
             <Row icon="time-outline" title={item.task.name} subtitle={whereAndHowLong(item, t)} />

@@ -2,11 +2,11 @@ import type { EnergyChip } from '@hcs/core/planner/agenda';
 import type { PlannedTask } from '@hcs/core/planner/overview';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePickedWork } from '../../context/pickedWork';
 import { useT } from '../../context/preferences';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from '../ui/hosts';
 import { IconButton } from '../ui/IconButton';
 import { StartButton } from './StartButton';
 
@@ -28,7 +28,7 @@ export function StartBar({ tasks, minutes }: Props): ReactElement | null {
     navigation.navigate('ChooseWork');
   };
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       <StartButton tasks={tasks} open={() => navigation.navigate('Session')} style={styles.start} />
       {tasks.length > 1 && (
         <IconButton
@@ -39,7 +39,7 @@ export function StartBar({ tasks, minutes }: Props): ReactElement | null {
           style={styles.choose}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

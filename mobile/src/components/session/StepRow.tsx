@@ -35,17 +35,16 @@ export const StepRow = memo(function StepRow({
   const t = useT();
   const styles = useStyles();
   const { controls, safetyText } = useSessionKit();
-  const row = useRef<View>(null);
+  const marker = useRef<View>(null);
   const locked = step.group !== 'own';
   const text = locked ? safetyText.steps[step.key] : step.text;
 
   useEffect(() => {
-    if (next && row.current) reveal?.(row.current);
+    if (next && marker.current) reveal?.(marker.current);
   }, [next, reveal]);
 
   return (
     <Tap
-      ref={row}
       role="checkbox"
       aria-checked={ticked}
       aria-label={locked ? t('safety.lockedStep', { words: text }) : text}
@@ -54,7 +53,7 @@ export const StepRow = memo(function StepRow({
       onPress={() => controls.toggle(taskId, step.id)}
       style={[styles.row, divided && styles.divided, next && styles.next, locked && styles.locked]}
     >
-      {next && <View style={styles.marker} />}
+      {next && <View ref={marker} style={styles.marker} />}
       <Pop on={ticked}>
         <Mark checked={ticked} />
       </Pop>

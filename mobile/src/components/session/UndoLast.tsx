@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useLive, useSessionKit } from '../../context/SessionContext';
 import { Button } from '../ui/Button';
+import { Box } from '../ui/hosts';
 import { Shield } from './Shield';
 
 export function UndoLast(): ReactElement | null {
@@ -11,7 +12,7 @@ export function UndoLast(): ReactElement | null {
   const taskId = useLive(({ session }) => session.done.at(-1)?.taskId);
   if (!taskId) return null;
   return (
-    <View style={styles.holder}>
+    <Box style={styles.holder}>
       <Button
         kind="plain"
         icon="arrow-undo"
@@ -19,7 +20,7 @@ export function UndoLast(): ReactElement | null {
         onPress={() => controls.undo(taskId)}
       />
       <Shield />
-    </View>
+    </Box>
   );
 }
 

@@ -1,16 +1,17 @@
 import { Children } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCramped } from '../../hooks/useCramped';
 import { space } from '../../theme/metrics';
+import { Box } from './hosts';
 
 /** Buttons side by side, or one over the other when large text leaves no room. */
 export function ButtonPair({ children }: { children: ReactNode }): ReactElement {
   const cramped = useCramped();
   return (
-    <View style={[styles.pair, !cramped && styles.sideBySide]}>
-      {Children.map(children, (child) => child && <View style={!cramped && styles.half}>{child}</View>)}
-    </View>
+    <Box style={[styles.pair, !cramped && styles.sideBySide]}>
+      {Children.map(children, (child) => child && <Box style={!cramped && styles.half}>{child}</Box>)}
+    </Box>
   );
 }
 

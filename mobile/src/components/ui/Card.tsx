@@ -1,11 +1,11 @@
 import { Children, Fragment, isValidElement } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { ViewProps } from 'react-native';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from './hosts';
+import type { BoxProps } from './hosts';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   /** For free content. Without it the children are rows, with a line between each two. */
   padded?: boolean;
 }
@@ -13,16 +13,16 @@ interface Props extends ViewProps {
 export function Card({ padded, style, children, ...rest }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, padded && styles.padded, style]} {...rest}>
+    <Box style={[styles.card, padded && styles.padded, style]} {...rest}>
       {padded
         ? children
         : Children.toArray(children).map((child, index) => (
             <Fragment key={isValidElement(child) ? child.key : index}>
-              {index > 0 && <View style={styles.divider} />}
+              {index > 0 && <Box style={styles.divider} />}
               {child}
             </Fragment>
           ))}
-    </View>
+    </Box>
   );
 }
 

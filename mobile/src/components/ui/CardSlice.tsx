@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from './hosts';
 
 interface Props {
   first: boolean;
@@ -12,7 +12,7 @@ interface Props {
 /** One row of a card in a virtual list, where the rows cannot share a parent. */
 export function CardSlice({ first, last, children }: Props): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.slice, first && styles.first, last && styles.last]}>{children}</View>;
+  return <Box style={[styles.slice, first && styles.first, last && styles.last]}>{children}</Box>;
 }
 
 const useStyles = themedStyles((palette) => ({

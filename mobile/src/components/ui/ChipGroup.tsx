@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme/metrics';
 import { Chip } from './Chip';
+import { Box } from './hosts';
 import { Text } from './Text';
 
 interface Props<Value> {
@@ -21,11 +22,11 @@ export function ChipGroup<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <Text variant="smallStrong" tone="second">
         {label}
       </Text>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <Box role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map((option) => (
           <Chip
             key={option}
@@ -34,8 +35,8 @@ export function ChipGroup<Value extends string>({
             onPress={() => onChange(option)}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useId } from 'react';
 import type { ReactElement, Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/themed';
 import { typeStyles } from '../../theme/type';
+import { Box } from './hosts';
 import { Problem } from './Problem';
 import { Text } from './Text';
 
@@ -20,7 +21,7 @@ export function Field({ label, problem, style, ...input }: Omit<Props, 'maxLengt
   const palette = usePalette();
   const problemId = useId();
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <Text variant="smallStrong" tone="second">
         {label}
       </Text>
@@ -33,7 +34,7 @@ export function Field({ label, problem, style, ...input }: Omit<Props, 'maxLengt
         {...input}
       />
       {problem ? <Problem id={problemId}>{problem}</Problem> : null}
-    </View>
+    </Box>
   );
 }
 

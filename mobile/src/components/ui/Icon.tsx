@@ -1,7 +1,9 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { useInks } from './useInks';
+import { StyleSheet } from 'react-native';
+import { Words } from './hosts';
+import { useInks } from './useTones';
 import type { Tone } from './tones';
 
 export type IconName = keyof typeof glyphs;
@@ -16,12 +18,12 @@ interface Props {
  * Always decoration: the control around it carries the name. The library's own component is three deep and draws
  * again when its font arrives, which a list of rows would pay for many times over.
  */
-export function Icon({ name, size = 20, tone = 'text' }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: Props): ReactElement {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, useInks()[tone], { fontSize: size }]}>
+    <Words aria-hidden allowFontScaling={false} style={[styles.icon, useInks()[tone], { fontSize: size }]}>
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </Words>
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { fontFamily: 'Ionicons', userSelect: 'none' } });

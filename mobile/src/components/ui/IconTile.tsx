@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, size } from '../../theme/metrics';
-import { usePalette } from '../../theme/themed';
+import { Box } from './hosts';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
-import { tintsOf } from './tones';
 import type { TintedTone } from './tones';
+import { useTints } from './useTones';
 
 interface Props {
   name: IconName;
@@ -15,11 +15,10 @@ interface Props {
 }
 
 export function IconTile({ name, tone = 'green', large }: Props): ReactElement {
-  const backgroundColor = tintsOf(usePalette())[tone];
   return (
-    <View style={[styles.tile, large && styles.large, { backgroundColor }]}>
+    <Box style={[styles.tile, large && styles.large, useTints()[tone]]}>
       <Icon name={name} tone={tone} size={large ? 44 : 20} />
-    </View>
+    </Box>
   );
 }
 

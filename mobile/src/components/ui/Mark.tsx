@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { radius } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from './hosts';
 import { Icon } from './Icon';
 
 interface Props {
@@ -14,9 +14,9 @@ interface Props {
 export function Mark({ checked, round }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.box, round && styles.round, checked && styles.checked]}>
+    <Box style={[styles.box, round && styles.round, checked && styles.checked]}>
       {checked && <Icon name="checkmark" size={18} tone="onButton" />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from './hosts';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
@@ -18,17 +19,17 @@ export function Notice({ icon, title, message }: Props): ReactElement {
   const styles = useStyles();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
-    <View role="alert" style={styles.note}>
+    <Box role="alert" style={styles.note}>
       <Icon name={icon} tone="safety" />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         {title ? (
           <Text variant="smallStrong" tone="safety">
             {title}
           </Text>
         ) : null}
         <Text variant="small">{message}</Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

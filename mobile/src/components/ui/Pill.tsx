@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '../../theme/metrics';
-import { usePalette } from '../../theme/themed';
+import { Box } from './hosts';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { tintsOf } from './tones';
 import type { TintedTone } from './tones';
+import { useTints } from './useTones';
 
 interface Props {
   label: string;
@@ -16,14 +16,13 @@ interface Props {
 }
 
 export function Pill({ label, tone = 'green', icon, large }: Props): ReactElement {
-  const backgroundColor = tintsOf(usePalette())[tone];
   return (
-    <View style={[styles.pill, large && styles.large, { backgroundColor }]}>
+    <Box style={[styles.pill, large && styles.large, useTints()[tone]]}>
       {icon && <Icon name={icon} tone={tone} size={large ? 15 : 12} />}
       <Text variant={large ? 'smallStrong' : 'captionStrong'} tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

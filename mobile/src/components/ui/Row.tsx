@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCramped } from '../../hooks/useCramped';
 import { size, space } from '../../theme/metrics';
 import { LARGE_TEXT } from '../../theme/type';
 import type { TypeVariant } from '../../theme/type';
+import { Box } from './hosts';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -45,7 +46,7 @@ export function Row(props: RowProps): ReactElement {
   const content = (
     <>
       {icon ? !(cramped && LARGE_TEXT) && <IconTile name={icon} tone={tone} /> : leading}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant={titleVariant} tone={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -54,14 +55,14 @@ export function Row(props: RowProps): ReactElement {
             {subtitle}
           </Text>
         ) : null}
-        {cramped && badges ? <View style={styles.badgesUnder}>{badges}</View> : null}
-      </View>
-      {!cramped && badges ? <View style={styles.badgesBeside}>{badges}</View> : null}
+        {cramped && badges ? <Box style={styles.badgesUnder}>{badges}</Box> : null}
+      </Box>
+      {!cramped && badges ? <Box style={styles.badgesBeside}>{badges}</Box> : null}
       {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} tone="second" /> : trailing}
     </>
   );
 
-  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!onPress) return <Box style={[styles.row, style]}>{content}</Box>;
   return (
     <Tap onPress={onPress} style={[styles.row, style]} {...rest}>
       {content}

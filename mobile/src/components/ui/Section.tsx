@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme/metrics';
 import { Eyebrow } from './Eyebrow';
+import { Box } from './hosts';
 
 interface Props {
   title: string;
@@ -10,12 +11,12 @@ interface Props {
 
 export function Section({ title, children }: Props): ReactElement {
   return (
-    <View style={styles.section}>
+    <Box style={styles.section}>
       <Eyebrow tone="second" level={2}>
         {title}
       </Eyebrow>
       {children}
-    </View>
+    </Box>
   );
 }
 

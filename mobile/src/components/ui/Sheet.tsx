@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { NATIVE_DRIVER, radius, size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from './hosts';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -70,7 +71,7 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + space.lg, transform: [{ translateY }] }]}
         >
-          <View style={styles.handle} />
+          <Box style={styles.handle} />
           <ToastHost inFlow />
           <ScrollView
             tabIndex={0}
@@ -78,16 +79,16 @@ export function Sheet({
             style={list ? styles.fixed : styles.shrinking}
             contentContainerStyle={styles.content}
           >
-            <View style={styles.heading}>
+            <Box style={styles.heading}>
               <Text variant="heading" level={2}>
                 {title}
               </Text>
               {message ? <Text tone="second">{message}</Text> : null}
-            </View>
+            </Box>
             {children}
           </ScrollView>
           {list}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Box style={styles.footer}>{footer}</Box> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { usePalette } from '../../theme/themed';
+import { Box } from './hosts';
 import { Row } from './Row';
 import type { RowProps } from './Row';
 
@@ -20,9 +21,9 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactElement {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden inert style={styles.picture}>
+        <Box aria-hidden inert style={styles.picture}>
           <Switch value={value} color={palette.accent} theme={{ dark: palette.scheme === 'dark' }} />
-        </View>
+        </Box>
       }
       {...row}
     />

@@ -1,12 +1,13 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import type { View, ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
+import type { BoxProps } from './hosts';
 import { tapStyles } from './tapStyles';
 
-export interface TapProps extends ViewProps {
+export interface TapProps
+  extends Omit<BoxProps, 'accessible'>, Pick<ViewProps, 'accessibilityHint' | 'accessibilityState'> {
   onPress: () => void;
   disabled?: boolean;
-  ref?: Ref<View>;
 }
 
 /** The base of every control: a role, room for a thumb, and a pressed look. */

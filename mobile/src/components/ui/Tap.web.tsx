@@ -1,9 +1,8 @@
-import type { KeyboardEvent, MouseEvent, ReactElement } from 'react';
-import { View } from 'react-native';
+import type { KeyboardEvent, MouseEvent, ReactElement, TouchEvent } from 'react';
+import { elementFor } from './elementFor';
+import { endsPlainTap } from './plainTap';
 import type * as Phone from './Tap';
 import { tapStyles } from './tapStyles';
-
-const MARK = { tap: true };
 
 /**
  * In a browser a Pressable redraws for hover, focus, press and release, all before the tap is answered. Here the
@@ -14,11 +13,19 @@ export const Tap: typeof Phone.Tap = ({
   style,
   onPress,
   disabled,
+  accessibilityHint,
+  accessibilityState,
   ...rest
 }): ReactElement => {
-  const onClick = (event: MouseEvent): void => {
+  const onClick = (event: MouseEvent | TouchEvent): void => {
     event.stopPropagation();
     if (!disabled) onPress();
+  };
+  // As on a phone, a finger is answered as it lifts. The browser would first play it back as a mouse.
+  const onTouchEnd = (event: TouchEvent): void => {
+    if (!endsPlainTap(event.nativeEvent)) return;
+    event.preventDefault();
+    onClick(event);
   };
   // Only a button gets its keys from the browser, and a key that is held down must count once.
   const onKeyDown = (event: KeyboardEvent): void => {
@@ -27,14 +34,15 @@ export const Tap: typeof Phone.Tap = ({
     if (!disabled && !event.repeat) onPress();
   };
 
-  return (
-    <View
-      role={role}
-      aria-disabled={disabled}
-      tabIndex={disabled ? -1 : 0}
-      style={[tapStyles.target, style, disabled && tapStyles.disabled]}
-      {...{ dataSet: MARK, onClick, onKeyDown }}
-      {...rest}
-    />
-  );
+  return elementFor(role === 'button' ? 'button' : 'div', 'box tap', {
+    role,
+    disabled: role === 'button' && disabled,
+    'aria-disabled': disabled || undefined,
+    tabIndex: disabled ? -1 : 0,
+    style: [tapStyles.target, style, disabled && tapStyles.disabled],
+    onClick,
+    onTouchEnd,
+    onKeyDown,
+    ...rest,
+  });
 };

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
-import type { TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { styleScale } from '../../theme/textScale';
 import { mostScaleFor, typeStyles } from '../../theme/type';
 import type { TypeVariant } from '../../theme/type';
-import { useInks } from './useInks';
+import { Words } from './hosts';
+import type { WordsProps } from './hosts';
+import { useInks } from './useTones';
 import type { Tone } from './tones';
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: TypeVariant;
   tone?: Tone;
   centred?: boolean;
@@ -25,7 +26,7 @@ export function Text({
 }: Props): ReactElement {
   const tones = useInks();
   return (
-    <NativeText
+    <Words
       role={level && 'heading'}
       aria-level={level}
       maxFontSizeMultiplier={mostScaleFor(typeStyles[variant].fontSize / styleScale)}

@@ -1,11 +1,12 @@
 import { useEffect, useId } from 'react';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useT } from '../../context/preferences';
 import { showToast, useToasts } from '../../context/toasts';
 import type { Toast } from '../../context/toasts';
 import { radius, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
+import { Box } from './hosts';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -47,8 +48,8 @@ export function ToastHost({ lift = 0, inFlow }: Props): ReactElement | null {
     toast.action?.run();
   };
   return (
-    <View style={styles.anchor}>
-      <View style={[styles.toast, inFlow ? styles.inFlow : [styles.floating, { bottom: space.xs + lift }]]}>
+    <Box style={styles.anchor}>
+      <Box style={[styles.toast, inFlow ? styles.inFlow : [styles.floating, { bottom: space.xs + lift }]]}>
         <Text role="alert" variant="small" style={styles.message}>
           {toast.message}
         </Text>
@@ -57,8 +58,8 @@ export function ToastHost({ lift = 0, inFlow }: Props): ReactElement | null {
             {toast.action?.label ?? t('common.dismiss')}
           </Text>
         </Tap>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

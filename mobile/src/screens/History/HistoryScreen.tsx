@@ -38,7 +38,7 @@ export function HistoryScreen(): ReactElement {
         renderItem={renderSession}
         // Doubling keeps the whole cost of reading from the top again in proportion to how far the user scrolls.
         onEndReached={() => sessions?.length === count && setCount(count * 2)}
-        ListHeaderComponent={
+        header={
           <>
             <PageTitle tab eyebrow={t('history.eyebrow')} title={t('tabs.History')} />
             <StreakCards />

@@ -2,13 +2,14 @@ import type { Assignment } from '@hcs/core/records/model';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { markOutcomesSeen, ownAssignments } from '../../actions/assignments';
 import { AssignmentCard } from '../../components/household/AssignmentCard';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { TopBar } from '../../components/layout/TopBar';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Box } from '../../components/ui/hosts';
 import { Section } from '../../components/ui/Section';
 import { useBoard, useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
@@ -42,11 +43,11 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
     const name = nameOf(incoming ? item.fromMember : item.toMember);
     const other = name && t(incoming ? 'assignments.from' : 'assignments.to', { name });
     return (
-      <View style={styles.item}>
+      <Box style={styles.item}>
         {(!above || (above.toMember === me) !== incoming) && (
-          <View style={above && styles.nextGroup}>
+          <Box style={above && styles.nextGroup}>
             <Section title={t(incoming ? 'assignments.incoming' : 'assignments.outgoing')} />
-          </View>
+          </Box>
         )}
         <AssignmentCard
           assignment={item}
@@ -54,7 +55,7 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
           subtitle={[planned.room.name, other].filter(Boolean).join(' · ')}
           onPress={() => navigation.navigate('TaskDetail', { taskId: item.taskId })}
         />
-      </View>
+      </Box>
     );
   };
 

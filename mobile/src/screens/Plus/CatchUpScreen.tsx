@@ -33,7 +33,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElem
         data={plan}
         keyExtractor={({ day }) => day}
         renderItem={({ item }) => <CatchUpDayCard {...item} />}
-        ListHeaderComponent={
+        header={
           <EmptyState
             icon="sunny-outline"
             title={t('vacation.welcomeBack')}

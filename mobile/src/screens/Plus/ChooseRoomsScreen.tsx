@@ -64,7 +64,7 @@ export function ChooseRoomsScreen(): ReactElement {
       <ScreenList
         data={limited}
         keyExtractor={({ room }) => room.id}
-        ListHeaderComponent={<Text tone="second">{t('chooseRooms.intro')}</Text>}
+        header={<Text tone="second">{t('chooseRooms.intro')}</Text>}
         renderItem={({ item: { room, tasks }, index }) => (
           <CardSlice first={index === 0} last={index === limited.length - 1}>
             <ChoiceRow

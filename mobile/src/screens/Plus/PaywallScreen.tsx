@@ -3,7 +3,7 @@ import { hasPlus } from '@hcs/core/plan/status';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { Screen } from '../../components/layout/Screen';
 import { TopBar } from '../../components/layout/TopBar';
@@ -16,6 +16,7 @@ import { useBilling, usePlan } from '../../components/plus/useBilling';
 import { usePurchases } from '../../components/plus/usePurchases';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Box } from '../../components/ui/hosts';
 import { useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
 import { reportFailedWrite, showToast } from '../../context/toasts';
@@ -66,7 +67,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
       <Benefits first={reason} />
       {chosen ? (
         <>
-          <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.products}>
+          <Box role="radiogroup" aria-label={t('paywall.plans')} style={styles.products}>
             {products?.map((product) => (
               <ProductCard
                 key={product.id}
@@ -75,7 +76,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
                 onChoose={() => setChosenId(product.id)}
               />
             ))}
-          </View>
+          </Box>
           <Coverage shareable={chosen.shareable} onRestore={purchases.restore} />
         </>
       ) : reachable === null ? (

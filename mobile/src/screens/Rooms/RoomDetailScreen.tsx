@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RoomSharing } from '../../components/household/RoomSharing';
 import { MissingScreen } from '../../components/layout/MissingScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -13,6 +13,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { CardSlice } from '../../components/ui/CardSlice';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Box } from '../../components/ui/hosts';
 import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { useT } from '../../context/preferences';
@@ -47,10 +48,10 @@ export function RoomDetailScreen({ route, navigation }: ScreenProps<'RoomDetail'
             <TaskRow planned={item} />
           </CardSlice>
         )}
-        ListHeaderComponent={
+        header={
           <>
             <Card>
-              {cramped && <View style={styles.ringAbove}>{ring}</View>}
+              {cramped && <Box style={styles.ringAbove}>{ring}</Box>}
               <Row
                 leading={cramped ? undefined : ring}
                 title={overdueCount > 0 ? t('rooms.overdue', { count: overdueCount }) : t('rooms.allFine')}
@@ -69,7 +70,7 @@ export function RoomDetailScreen({ route, navigation }: ScreenProps<'RoomDetail'
             message={t('home.noTasks.message')}
           />
         }
-        ListFooterComponent={
+        footer={
           <Section title={t('rooms.manage')}>
             <RoomSharing room={room} />
             <RoomActions planned={planned} />

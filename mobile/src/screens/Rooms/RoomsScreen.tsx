@@ -36,7 +36,7 @@ export function RoomsScreen({ route, navigation }: BottomTabScreenProps<TabRoute
         data={rooms}
         keyExtractor={({ room }) => room.id}
         renderItem={renderRoom}
-        ListHeaderComponent={<PageTitle tab eyebrow={t('rooms.eyebrow')} title={t('tabs.Rooms')} />}
+        header={<PageTitle tab eyebrow={t('rooms.eyebrow')} title={t('tabs.Rooms')} />}
         ListEmptyComponent={
           <EmptyState
             icon="home-outline"

@@ -70,7 +70,7 @@ export function ChooseWorkScreen({ navigation }: ScreenProps<'ChooseWork'>): Rea
         data={offered}
         extraData={choice}
         keyExtractor={({ task }) => task.id}
-        ListHeaderComponent={
+        header={
           <ChoiceShortcuts
             tasks={offered}
             chosen={choice.shortcut}
