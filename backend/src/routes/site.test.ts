@@ -1,9 +1,9 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { PRIVACY_SECTIONS } from '@hcs/core/privacy';
 import { Device } from '../../test/device';
 import { temporaryFolders, temporaryServers } from '../../test/harness';
-import { PRIVACY_SECTIONS } from './privacyPage';
 
 const folder = temporaryFolders();
 const start = temporaryServers();
