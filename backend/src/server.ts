@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { pino } from 'pino';
@@ -12,6 +11,7 @@ import { describeFault } from './db/faults';
 import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import type { SqliteOptions } from './db/sqlite';
+import { httpServerFor } from './httpServer';
 import { acceptSockets } from './live/sockets';
 
 export interface ServerOptions {
@@ -54,11 +54,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     now: () => clock().toISOString(),
   };
 
-  // Idle connections outlive a proxy's usual 60 seconds, so that it never reuses one that is being closed.
-  const http = createServer(
-    { requestTimeout: 60_000, keepAliveTimeout: 65_000 },
-    createApp(context, options),
-  );
+  const http = httpServerFor(createApp(context, options));
   const closeSockets = acceptSockets(http, context);
 
   async function shutDown(): Promise<void> {
