@@ -1,4 +1,4 @@
-import { groupBy } from '@hcs/core/collections';
+import { compareText, groupBy } from '@hcs/core/collections';
 import { completionOrder } from '@hcs/core/planner/schedule';
 import { isTombstone, parentOf } from '@hcs/core/records/family';
 import { LIMITS } from '@hcs/core/records/limits';
@@ -20,14 +20,13 @@ const REFS = '(type, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))'
 const ENQUEUE = `INSERT INTO outbox (type, id) SELECT value ->> 0, value ->> 1 FROM json_each(?) ORDER BY key
   ON CONFLICT (type, id) DO UPDATE SET version = version + 1`;
 const UPSERT_DOCS = 'INSERT OR REPLACE INTO docs SELECT value ->> 0, value ->> 1 FROM json_each(?)';
-const CLEAR_LAST_COMPLETIONS =
-  'DELETE FROM last_completions WHERE task_id IN (SELECT value FROM json_each(?))';
+const LAST_COMPLETIONS = 'last_completions WHERE task_id IN (SELECT value FROM json_each(?))';
 const FIND_LAST_COMPLETIONS = `INSERT INTO last_completions SELECT * FROM (
     SELECT task.value, (
       SELECT body FROM records INDEXED BY records_by_parent
       WHERE type = 'completion' AND parent_id = task.value ORDER BY sort_key DESC LIMIT 1
     ) AS body FROM json_each(?) AS task
-  ) WHERE body IS NOT NULL RETURNING body`;
+  ) WHERE body IS NOT NULL`;
 
 function streakDayOf(change: Change | undefined, me: string): Day | null {
   const record = liveOrUndefined(change);
@@ -66,12 +65,15 @@ async function saveRows(draft: Draft, edits: readonly Edit[], me: string): Promi
     edits.filter(wanted).map(({ ref }) => [ref.type, ref.id]);
 
   await run(
-    UPSERT_RECORDS,
-    edits.flatMap(({ after }) => (after ? [rowOf(after, me)] : [])),
-  );
-  await run(
     `DELETE FROM records WHERE ${REFS}`,
     refsWhere(({ after }) => !after),
+  );
+  // In the table's own order, so that a large batch goes through the file once.
+  const kept = edits.flatMap(({ after }) => after ?? []);
+  kept.sort((a, b) => compareText(a.type, b.type) || compareText(a.id, b.id));
+  await run(
+    UPSERT_RECORDS,
+    kept.map((change) => rowOf(change, me)),
   );
   await run(
     `DELETE FROM outbox WHERE ${REFS}`,
@@ -105,10 +107,11 @@ async function refreshLastCompletions(
   if (taskIds.size === 0) return draft.board.lastCompletions;
 
   const params = [JSON.stringify([...taskIds])];
-  await draft.read.sql.all(CLEAR_LAST_COMPLETIONS, params);
+  await draft.read.sql.all(`DELETE FROM ${LAST_COMPLETIONS}`, params);
+  await draft.read.sql.all(FIND_LAST_COMPLETIONS, params);
   const latest = new Map(draft.board.lastCompletions);
   for (const taskId of taskIds) latest.delete(taskId);
-  for (const done of await draft.read.bodies<Completion>(FIND_LAST_COMPLETIONS, params))
+  for (const done of await draft.read.bodies<Completion>(`SELECT body FROM ${LAST_COMPLETIONS}`, params))
     latest.set(done.taskId, done);
   return latest;
 }

@@ -2,6 +2,7 @@ import { groupBy } from '@hcs/core/collections';
 import { currentSteps } from '@hcs/core/planner/steps';
 import { isTombstone } from '@hcs/core/records/family';
 import type { Change, RecordOf, RecordRef, RecordType, Session, Step, Task } from '@hcs/core/records/model';
+import { listOf } from './sql';
 import type { SqlDriver, SqlValue } from './sql';
 
 /** Queries for the records that are not kept in memory. */
@@ -10,8 +11,10 @@ export class Reader {
 
   /** Runs a query whose rows have a `body` column. */
   async bodies<Body>(query: string, params: readonly SqlValue[] = []): Promise<Body[]> {
-    const rows = await this.sql.all<{ body: string }>(query, params);
-    return rows.map((row) => JSON.parse(row.body) as Body);
+    const [row] = (await this.sql.all(`SELECT ${listOf(`(${query})`)} AS list`, params)) as [
+      { list: string },
+    ];
+    return JSON.parse(row.list) as Body[];
   }
 
   /** Whatever is stored under these references, tombstones included. */

@@ -2,18 +2,16 @@ import { OPEN_STATUSES } from '@hcs/core/records/model';
 import type { Assignment, Completion, Day, RecordType, Room, Shift, Task } from '@hcs/core/records/model';
 import { freshDocs } from './docs';
 import type { Docs } from './docs';
+import { listOf } from './sql';
 import type { SqlDriver } from './sql';
 import type { Stored } from './state';
 
-const listOf = (from: string): string =>
-  `(SELECT '[' || coalesce(group_concat(body), '') || ']' FROM ${from})`;
 const live = (type: RecordType): string => `records WHERE type = '${type}' AND NOT deleted`;
 
 export const CLEANED_ON = `
   SELECT json_group_array(streak_day) AS days
   FROM (SELECT DISTINCT streak_day FROM records WHERE streak_day IS NOT NULL ORDER BY streak_day)`;
 
-// One row of JSON columns: crossing from SQLite's thread costs far more per row than per byte.
 const SNAPSHOT = `SELECT
   ${listOf(live('room'))} AS rooms,
   ${listOf(live('task'))} AS tasks,

@@ -8,6 +8,11 @@ export interface SqlDriver {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
 }
 
+/** The `body` column as one JSON array. Crossing from SQLite's thread costs far more per row than per byte. */
+export function listOf(from: string): string {
+  return `(SELECT '[' || coalesce(group_concat(body), '') || ']' FROM ${from})`;
+}
+
 export async function inTransaction<T>(sql: SqlDriver, work: () => Promise<T>): Promise<T> {
   await sql.exec('BEGIN IMMEDIATE');
   try {
