@@ -6,10 +6,10 @@ import { moveFocusTo } from '../platform/screenReader';
 const NO_RING = { outlineWidth: 0 };
 
 /** Props for the view around a heading, where the keyboard and screen readers start when new content replaces the old. */
-export function useFocusOnArrival(): ViewProps & { ref: Ref<View> } {
+export function useFocusOnArrival(contentId?: string): ViewProps & { ref: Ref<View> } {
   const ref = useRef<View>(null);
   useEffect(() => {
     if (ref.current) moveFocusTo(ref.current);
-  }, []);
+  }, [contentId]);
   return { ref, tabIndex: -1, accessible: true, style: NO_RING };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import type { RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { space } from '../theme/metrics';
@@ -12,11 +12,18 @@ export interface KeptInView {
   reveal: (view: View) => void;
 }
 
-export function useKeptInView(): KeptInView {
+/** Starts at the top whenever `contentId` changes. */
+export function useKeptInView(contentId: string): KeptInView {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const seen = useRef({ top: 0, height: 0 });
+  const seen = useRef({ top: 0, height: 0, moved: false });
   const wanted = useRef<View>(null);
+
+  useLayoutEffect(() => {
+    wanted.current = null;
+    if (seen.current.moved) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    Object.assign(seen.current, { top: 0, moved: false });
+  }, [contentId]);
 
   const reveal = useCallback((view: View): void => {
     wanted.current = view;
@@ -25,7 +32,9 @@ export function useKeptInView(): KeptInView {
       const showingBottom = top + height + space.md - seen.current.height;
       // A step taller than the window is shown from its first line.
       const y = Math.min(top, Math.max(seen.current.top, showingBottom));
-      if (y !== seen.current.top) scrollRef.current?.scrollTo({ y, animated: !useReducedMotion.getState() });
+      if (y === seen.current.top) return;
+      seen.current.moved = true;
+      scrollRef.current?.scrollTo({ y, animated: !useReducedMotion.getState() });
     });
   }, []);
 
@@ -33,7 +42,8 @@ export function useKeptInView(): KeptInView {
     (): KeptInView['scrollProps'] => ({
       ref: scrollRef,
       scrollEventThrottle: 32,
-      onScroll: ({ nativeEvent }) => void (seen.current.top = nativeEvent.contentOffset.y),
+      onScroll: ({ nativeEvent }) =>
+        void Object.assign(seen.current, { top: nativeEvent.contentOffset.y, moved: true }),
       onLayout: ({ nativeEvent }) => {
         seen.current.height = nativeEvent.layout.height;
         if (wanted.current) reveal(wanted.current);

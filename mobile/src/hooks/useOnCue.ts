@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { afterFrame } from '../afterFrame';
 import { useReducedMotion } from './useReducedMotion';
 
 /** Plays an animation each time `cue` changes to something truthy, unless the system asks for less motion. */
@@ -7,6 +8,7 @@ export function useOnCue(cue: unknown, play: () => void): void {
   useEffect(() => {
     const changed = cue !== played.current;
     played.current = cue;
-    if (changed && cue && !useReducedMotion.getState()) play();
+    // Setting it up must not hold up the frame that shows the change.
+    if (changed && cue && !useReducedMotion.getState()) afterFrame(play);
   });
 }

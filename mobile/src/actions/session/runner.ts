@@ -5,9 +5,10 @@ import type { Cue, LineTurns, RunningSession } from '@hcs/core/session/model';
 import { momentOfEnding, nextCue } from '@hcs/core/session/moments';
 import { focusStageOf, unfinishedTasks } from '@hcs/core/session/progress';
 import { reconcile } from '@hcs/core/session/reconcile';
-import type { FindWork } from '@hcs/core/session/work';
+import type { FindWork, Work } from '@hcs/core/session/work';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
+import { afterFrame } from '../../afterFrame';
 import type { Board } from '../../storage/board';
 import { saverFor } from './saver';
 import type { RecordWrite, SessionSaver } from './saver';
@@ -25,6 +26,10 @@ export interface LiveSession {
   saving: boolean;
   /** What the last save threw, until one succeeds. */
   failure: unknown;
+}
+
+export function workInHand({ session, shelf }: LiveSession): Work | undefined {
+  return shelf.work.get(session.currentId ?? '');
 }
 
 function ended(
@@ -162,6 +167,6 @@ export class SessionRunner {
       ending ? [...writes, recordWrite(session)] : writes,
     );
     this.store.setState(next);
-    requestAnimationFrame(() => setTimeout(() => void this.save(), 0));
+    afterFrame(() => void this.save());
   }
 }

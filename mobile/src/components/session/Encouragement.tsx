@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useT } from '../../context/preferences';
-import { useLive, useSessionKit } from '../../context/SessionContext';
+import { useSessionKit } from '../../context/SessionContext';
 import { useCramped } from '../../hooks/useCramped';
 import { useSpokenStatus } from '../../hooks/useSpokenStatus';
 import { radius, space } from '../../theme/metrics';
@@ -12,7 +12,7 @@ import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Pop } from './Pop';
-import { countWords, lineWords, praiseOf } from './statusWords';
+import { countWords, lineWords, praiseOf, useSeen } from './statusWords';
 
 /** Stays in one place above the buttons, with room for a line that wraps, so that no line moves anything. */
 export function Encouragement(): ReactElement {
@@ -20,9 +20,10 @@ export function Encouragement(): ReactElement {
   const styles = useStyles();
   const cramped = useCramped();
   const { lines } = useSessionKit();
-  const line = useLive((live) => lineWords(live, lines, t));
-  const count = useLive((live) => countWords(live, t));
-  const praise = useLive(praiseOf);
+  const seen = useSeen();
+  const line = lineWords(seen, lines, t);
+  const count = countWords(seen, t);
+  const praise = praiseOf(seen);
   useSpokenStatus(`${line} ${count}`);
 
   const tone = praise ? 'green' : 'second';

@@ -1,6 +1,5 @@
-import { placeOf } from '@hcs/core/session/progress';
 import type { ReactElement } from 'react';
-import { useT } from '../../context/preferences';
+import { workInHand } from '../../actions/session/runner';
 import { useLive } from '../../context/SessionContext';
 import { useCramped } from '../../hooks/useCramped';
 import { Screen } from '../layout/Screen';
@@ -11,29 +10,37 @@ import { FocusTask } from './FocusTask';
 import { SessionBar } from './SessionBar';
 import { SessionFooter } from './SessionFooter';
 import { SkippedOffer } from './SkippedOffer';
+import { TaskPlace } from './TaskPlace';
 
+/** The frame, which stays as it is from one task to the next. */
 export function FocusPage(): ReactElement {
-  const t = useT();
   const cramped = useCramped();
-  const work = useLive(({ session, shelf }) => shelf.work.get(session.currentId ?? ''));
-  const place = useLive(({ session }) => placeOf(session, session.currentId ?? ''));
-  const total = useLive(({ session }) => session.queue.length);
-  if (!work) return <SkippedOffer />;
+  const working = useLive((live) => workInHand(live) !== undefined);
+  if (!working) return <SkippedOffer />;
 
   return (
     <Screen
       scrolls={false}
-      header={<SessionBar place={t('session.place', { place, total })} withFinish />}
+      header={
+        <SessionBar withFinish>
+          <TaskPlace />
+        </SessionBar>
+      }
       footer={
         <SessionFooter>
           {/* Down here a note pushes no step from under a finger. Large text leaves no room, so it scrolls. */}
           {!cramped && <ChangesNote />}
           <Encouragement />
-          <FocusButtons work={work} />
+          <FocusButtons />
         </SessionFooter>
       }
     >
-      <FocusTask key={work.planned.task.id} work={work} />
+      <TaskInHand />
     </Screen>
   );
+}
+
+function TaskInHand(): ReactElement | undefined {
+  const work = useLive(workInHand);
+  return work && <FocusTask work={work} />;
 }

@@ -18,13 +18,13 @@ import { StepChecks } from './StepChecks';
 import { StepProgress } from './StepProgress';
 import { UndoLast } from './UndoLast';
 
-/** The one task on screen. Give it the task's id as its key, so that each task starts at the top. */
+/** The one task on screen. */
 export function FocusTask({ work }: { work: Work }): ReactElement {
   const t = useT();
   const cramped = useCramped();
-  const arrival = useFocusOnArrival();
-  const { scrollProps, contentRef, reveal } = useKeptInView();
   const { task } = work.planned;
+  const arrival = useFocusOnArrival(task.id);
+  const { scrollProps, contentRef, reveal } = useKeptInView(task.id);
 
   const heading = (
     <Box style={!cramped && styles.pinned}>

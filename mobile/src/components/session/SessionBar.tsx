@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useT } from '../../context/preferences';
 import { useLive, useSessionKit } from '../../context/SessionContext';
@@ -8,17 +8,16 @@ import { TopBar } from '../layout/TopBar';
 import { Button } from '../ui/Button';
 import { Box } from '../ui/hosts';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 import { Shield } from './Shield';
 
 interface Props {
-  /** "Task 2 of 3". */
-  place?: string;
+  /** Goes beside the close button. */
+  children?: ReactNode;
   /** For a page with no Finish at its foot. */
   withFinish?: boolean;
 }
 
-export function SessionBar({ place, withFinish }: Props): ReactElement {
+export function SessionBar({ children, withFinish }: Props): ReactElement {
   const t = useT();
   const goHome = useGoHome();
   const cramped = useCramped();
@@ -63,11 +62,7 @@ export function SessionBar({ place, withFinish }: Props): ReactElement {
         </Box>
       }
     >
-      {place ? (
-        <Text variant={cramped ? 'captionStrong' : 'smallStrong'} tone="second">
-          {place}
-        </Text>
-      ) : null}
+      {children}
     </TopBar>
   );
 }

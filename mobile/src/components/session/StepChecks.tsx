@@ -19,7 +19,8 @@ export function StepChecks({ taskId, steps, reveal }: Props): ReactElement {
     <>
       {steps.map((step, index) => (
         <StepRow
-          key={step.id}
+          // By place, so that the next task rewords these rows and need not make its own.
+          key={index}
           taskId={taskId}
           step={step}
           ticked={ticked.includes(step.id)}

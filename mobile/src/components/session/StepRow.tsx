@@ -41,7 +41,7 @@ export const StepRow = memo(function StepRow({
 
   useEffect(() => {
     if (next && marker.current) reveal?.(marker.current);
-  }, [next, reveal]);
+  }, [next, reveal, step.id]);
 
   return (
     <Tap
@@ -53,7 +53,7 @@ export const StepRow = memo(function StepRow({
       onPress={() => controls.toggle(taskId, step.id)}
       style={[styles.row, divided && styles.divided, next && styles.next, locked && styles.locked]}
     >
-      {next && <View ref={marker} style={styles.marker} />}
+      <View ref={marker} collapsable={false} style={[styles.marker, next && styles.marked]} />
       <Pop on={ticked}>
         <Mark checked={ticked} />
       </Pop>
@@ -79,7 +79,8 @@ const useStyles = themedStyles((palette) => ({
   divided: { borderTopWidth: 1, borderTopColor: palette.divider },
   next: { backgroundColor: palette.greenPalest },
   locked: { backgroundColor: palette.safetyRow },
-  marker: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 5, backgroundColor: palette.accent },
+  marker: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 5 },
+  marked: { backgroundColor: palette.accent },
   text: { flex: 1, minWidth: 0 },
   ticked: { textDecorationLine: 'line-through' },
 }));

@@ -2,10 +2,17 @@ import type { PlannedTask } from '@hcs/core/planner/overview';
 import type { Cue, LineBook, RunningSession } from '@hcs/core/session/model';
 import { lineFor } from '@hcs/core/session/moments';
 import { ticksOf } from '@hcs/core/session/progress';
+import { useShallow } from 'zustand/react/shallow';
 import type { LiveSession } from '../../actions/session/runner';
+import { useLive } from '../../context/SessionContext';
 import type { Translate } from '../../locales/types';
 
 type Seen = Pick<LiveSession, 'session' | 'shelf' | 'remark'>;
+
+/** All that the words depend on, so that they are worked out once for each move. */
+export function useSeen(): Seen {
+  return useLive(useShallow(({ session, shelf, remark }) => ({ session, shelf, remark })));
+}
 
 export function tasksDoneWords({ done, queue }: RunningSession, t: Translate): string {
   return t('session.taskCount', { done: done.length, count: queue.length });

@@ -15,7 +15,10 @@ export function Mark({ checked, round }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Box style={[styles.box, round && styles.round, checked && styles.checked]}>
-      {checked && <Icon name="checkmark" size={18} tone="onButton" />}
+      {/* Always there, so that a tick is only painted and nothing has to be laid out again. */}
+      <Box style={!checked && styles.unseen}>
+        <Icon name="checkmark" size={18} tone="onButton" />
+      </Box>
     </Box>
   );
 }
@@ -31,5 +34,6 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'center',
   },
   round: { borderRadius: radius.round },
+  unseen: { opacity: 0 },
   checked: { backgroundColor: palette.accent, borderColor: palette.accent },
 }));

@@ -35,6 +35,7 @@ export function HistoryScreen(): ReactElement {
       <ScreenList
         data={sessions}
         initialNumToRender={3}
+        maxToRenderPerBatch={2}
         renderItem={renderSession}
         // Doubling keeps the whole cost of reading from the top again in proportion to how far the user scrolls.
         onEndReached={() => sessions?.length === count && setCount(count * 2)}
