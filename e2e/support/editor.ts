@@ -6,7 +6,7 @@ export const group = (page: Page, name: string) => page.getByRole('group', { nam
 export const inSheet = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name });
 export const handles = (page: Page) => page.getByTestId('drag-handle');
 
-/** Resolves once dragging has loaded, which is when the steps take input. */
+/** The steps are drawn a frame after the fields. */
 export async function editorReady(page: Page) {
   await expect(button(page, 'Add step')).toBeEnabled();
 }

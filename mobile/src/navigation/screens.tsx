@@ -21,7 +21,8 @@ export function onDemand<Props extends object>(
   };
 }
 
-const entries = { ...sessionScreens, ...roomScreens, ...editorScreens, ...plusScreens, ...householdScreens };
+// They load in this order. The editor brings the drag libraries, so nothing waits behind it.
+const entries = { ...sessionScreens, ...roomScreens, ...plusScreens, ...householdScreens, ...editorScreens };
 
 // Each table has checked its own screens against their params, which a list of them all cannot express.
 export const stackedScreens = (Object.entries(entries) as [keyof typeof entries, ScreenEntry<object>][]).map(

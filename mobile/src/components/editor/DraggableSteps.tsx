@@ -1,46 +1,29 @@
-import { useLayoutEffect } from 'react';
-import type { ReactElement, RefObject } from 'react';
+import type { ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { Grip } from './Grip';
 import { StepRow } from './StepRow';
 
 interface Props {
   ids: string[];
   /** The form, which scrolls when a step is held near its edge. */
-  scrollRef: RefObject<ScrollView | null>;
+  scrollRef: AnimatedRef<ScrollView>;
   onMove: (id: string, to: number) => void;
 }
 
-function renderStep({ item }: { item: string }): ReactElement {
-  return (
-    <StepRow
-      id={item}
-      handle={
-        <Sortable.Handle>
-          <Grip testID="drag-handle" />
-        </Sortable.Handle>
-      }
-    />
-  );
-}
+const renderStep = ({ item }: { item: string }): ReactElement => <StepRow id={item} />;
 
 /** Holds the user's steps alone, and a row cannot be dragged past its edge, so nothing can pass a locked step. */
 export function DraggableSteps({ ids, scrollRef, onMove }: Props): ReactElement {
   const duration = useReducedMotion() ? 0 : 150;
-  const scrollable = useAnimatedRef<ScrollView>();
-  // The form is on the screen before this module loads, so it is handed over and not attached as a prop.
-  useLayoutEffect(() => void scrollable(scrollRef.current), [scrollable, scrollRef]);
-
   return (
     <Sortable.Grid
       data={ids}
       renderItem={renderStep}
       customHandle
       overDrag="none"
-      scrollableRef={scrollable}
+      scrollableRef={scrollRef}
       // The middle of a tall row, held inside the group, could never reach a short row at either end.
       reorderTriggerOrigin="touch"
       dragActivationDelay={0}

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { ViewStyle } from 'react-native';
+import Sortable from 'react-native-sortables';
 import { size } from '../../theme/metrics';
 import { Box } from '../ui/hosts';
 import { Icon } from '../ui/Icon';
 
 /** What a step is dragged by. Screen readers and keyboards use Move up and Move down in the step's menu. */
-export function Grip({ testID }: { testID?: string }): ReactElement {
+export function Grip(): ReactElement {
   return (
-    <Box testID={testID} style={[styles.grip, Platform.OS === 'web' && GRABBABLE]}>
-      <Icon name="reorder-two-outline" size={22} tone="second" />
-    </Box>
+    <Sortable.Handle>
+      <Box testID="drag-handle" style={[styles.grip, Platform.OS === 'web' && GRABBABLE]}>
+        <Icon name="reorder-two-outline" size={22} tone="second" />
+      </Box>
+    </Sortable.Handle>
   );
 }
 

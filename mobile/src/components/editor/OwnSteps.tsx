@@ -1,11 +1,11 @@
 import { moveStep } from '@hcs/core/editor/form';
 import { LIMITS } from '@hcs/core/records/limits';
-import { useDeferredValue, useState } from 'react';
-import type { ReactElement, RefObject } from 'react';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
 import { useT } from '../../context/preferences';
-import { useLoaded } from '../../hooks/useLoaded';
 import { size, space } from '../../theme/metrics';
 import { Card } from '../ui/Card';
 import { Box } from '../ui/hosts';
@@ -13,23 +13,18 @@ import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
-import { Grip } from './Grip';
+import { DraggableSteps } from './DraggableSteps';
 import { StepListContext } from './StepListContext';
 import { StepMenu } from './StepMenu';
-import { StepRow } from './StepRow';
 import type { TaskFormState } from './useTaskForm';
-
-const loadDragging = (): Promise<typeof import('./DraggableSteps')> => import('./DraggableSteps');
 
 interface Props {
   state: TaskFormState;
-  scrollRef: RefObject<ScrollView | null>;
+  scrollRef: AnimatedRef<ScrollView>;
 }
 
 export function OwnSteps({ state, scrollRef }: Props): ReactElement {
   const t = useT();
-  // Deferred, so that mounting it does not hold up typing in the fields above.
-  const dragging = useDeferredValue(useLoaded(loadDragging, null));
   const [added, setAdded] = useState(0);
   const [menuFor, setMenuFor] = useState<string | null>(null);
   const { steps } = state.form;
@@ -45,16 +40,14 @@ export function OwnSteps({ state, scrollRef }: Props): ReactElement {
     <Section title={t('safety.own')}>
       <Card role="group" aria-label={t('safety.own')}>
         <StepListContext value={{ state, newestId: `new-${added}`, addStep, openMenu: setMenuFor }}>
-          {dragging && steps.length > 0 ? (
-            <dragging.DraggableSteps
+          {steps.length > 0 && (
+            <DraggableSteps
               ids={steps.map(({ id }) => id)}
               scrollRef={scrollRef}
               onMove={(id, to) => state.change({ steps: moveStep(steps, id, to) })}
             />
-          ) : (
-            steps.map(({ id }) => <StepRow key={id} id={id} handle={<Grip />} waiting />)
           )}
-          <Tap disabled={full || !dragging} onPress={addStep} style={styles.add}>
+          <Tap disabled={full} onPress={addStep} style={styles.add}>
             <Box style={styles.plus}>
               <Icon name="add-circle-outline" size={22} tone="green" />
             </Box>

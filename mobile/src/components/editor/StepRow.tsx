@@ -1,6 +1,6 @@
 import { LIMITS } from '@hcs/core/records/limits';
 import { use, useId } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useT } from '../../context/preferences';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/themed';
@@ -8,17 +8,11 @@ import { typeStyles } from '../../theme/type';
 import { Box } from '../ui/hosts';
 import { IconButton } from '../ui/IconButton';
 import { Problem } from '../ui/Problem';
+import { Grip } from './Grip';
 import { GrowingInput } from './GrowingInput';
 import { StepListContext } from './StepListContext';
 
-interface Props {
-  id: string;
-  handle: ReactNode;
-  /** For the moment before dragging has loaded. The row is then replaced, so it must not take typing yet. */
-  waiting?: boolean;
-}
-
-export function StepRow({ id, handle, waiting }: Props): ReactElement | null {
+export function StepRow({ id }: { id: string }): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const palette = usePalette();
@@ -34,7 +28,7 @@ export function StepRow({ id, handle, waiting }: Props): ReactElement | null {
 
   return (
     <Box style={styles.row}>
-      {handle}
+      <Grip />
       <Box style={styles.words}>
         <GrowingInput
           ref={inputRef(id)}
@@ -42,7 +36,6 @@ export function StepRow({ id, handle, waiting }: Props): ReactElement | null {
           aria-invalid={Boolean(problem)}
           aria-describedby={problem ? problemId : undefined}
           autoFocus={id === list.newestId}
-          readOnly={waiting}
           placeholder={t('editor.stepExample')}
           placeholderTextColor={palette.secondText}
           enterKeyHint={continues ? 'next' : 'done'}
@@ -63,7 +56,6 @@ export function StepRow({ id, handle, waiting }: Props): ReactElement | null {
         icon="ellipsis-vertical"
         tone="second"
         label={t('editor.stepOptions', { number })}
-        disabled={waiting}
         onPress={() => list.openMenu(id)}
       />
     </Box>

@@ -9,6 +9,7 @@ import { useDeferredValue, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { createTask, saveTask } from '../../actions/taskEdits';
 import type { OpenedTask } from '../../actions/taskEdits';
 import { useBoard, useBoardState } from '../../context/BoardContext';
@@ -45,7 +46,7 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
   const cramped = useCramped();
   const board = useBoard();
   const navigation = useNavigation();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useAnimatedRef<ScrollView>();
   const { run } = useAction();
   // A second tap can land after the write and before the screen has gone.
   const saved = useRef(false);

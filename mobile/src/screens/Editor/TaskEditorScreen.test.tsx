@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { TestDevice } from '../../../test/device';
 import { renderApp } from '../../../test/renderApp';
 // Compiled here, so that no test waits for it.
-import '../../components/editor/DraggableSteps';
+import './TaskEditorScreen';
 
 // Dragging follows the form's scrolling by its native tag, which the mocked view lacks.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);

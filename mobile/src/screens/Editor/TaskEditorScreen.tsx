@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { DragRoot } from '../../components/editor/DragRoot';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TaskEditor } from '../../components/editor/TaskEditor';
 import { Backdrop } from '../../components/layout/Backdrop';
 import { MissingScreen } from '../../components/layout/MissingScreen';
@@ -33,8 +33,9 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>): ReactEle
   if (!found) return <MissingScreen />;
   if (!text || initial === undefined) return <Backdrop />;
   return (
-    <DragRoot>
+    // Around the whole screen, because on Android a scroll view outside it would take a drag for a scroll.
+    <GestureHandlerRootView>
       <TaskEditor roomId={roomId} initial={initial} text={text} />
-    </DragRoot>
+    </GestureHandlerRootView>
   );
 }
