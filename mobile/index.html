@@ -45,6 +45,7 @@
       :where(.words) {
         font-weight: normal;
         text-align: start;
+        unicode-bidi: plaintext;
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }

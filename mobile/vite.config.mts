@@ -66,7 +66,7 @@ function babel(filter: { id?: RegExp; code: RegExp }, plugin: PluginItem): Plugi
 }
 
 /** Imports each part of react-native-web by itself, so that a chunk holds only the parts that it uses. */
-const deepImports = babel({ code: /from ['"]react-native['"]/ }, 'react-native-web');
+const deepImports = babel({ code: /from ['"]react-native(-web)?['"]/ }, 'react-native-web');
 
 /** Animations find what they depend on through the closures that this records. */
 const worklets = babel(

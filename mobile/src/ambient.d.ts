@@ -3,3 +3,9 @@ declare module '*.ttf' {
   const source: number | string;
   export default source;
 }
+
+declare module 'react-native-web' {
+  import type { ReactElement } from 'react';
+
+  export function unstable_createElement(tag: string, props: object): ReactElement;
+}

@@ -34,10 +34,9 @@ export const Tap: typeof Phone.Tap = ({
     if (!disabled && !event.repeat) onPress();
   };
 
-  return elementFor(role === 'button' ? 'button' : 'div', 'box tap', {
+  return elementFor('tap', {
     role,
-    disabled: role === 'button' && disabled,
-    'aria-disabled': disabled || undefined,
+    'aria-disabled': disabled,
     tabIndex: disabled ? -1 : 0,
     style: [tapStyles.target, style, disabled && tapStyles.disabled],
     onClick,

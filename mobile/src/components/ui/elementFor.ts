@@ -1,24 +1,23 @@
-import { createElement } from 'react';
-import type { CSSProperties, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { unstable_createElement } from 'react-native-web';
 
-/** Called as a function, react-native-web's StyleSheet gives the classes of the styles that it made, and the rest inline. */
-const resolve = StyleSheet as unknown as (style: unknown) => [string, CSSProperties | null];
+/** Classes from index.html, in the form in which a style names them. */
+const BASES = {
+  box: { $$css: true, base: 'box' },
+  tap: { $$css: true, base: 'box tap' },
+  words: { $$css: true, base: 'words' },
+};
 
 /**
- * A plain element with React Native's styles, over a base class from index.html. For the web only, where each View and
- * Text would otherwise set up measuring and touch handling, and sort through a hundred props that it was not given.
+ * A plain element with React Native's styles and roles. For the web only, where each View and Text would otherwise
+ * set up measuring and touch handling.
  */
-export function elementFor<Props extends { style?: unknown; testID?: string }>(
-  tag: string,
-  base: string,
-  { style, testID, ...attributes }: Props,
+export function elementFor<Props extends { style?: unknown }>(
+  base: keyof typeof BASES,
+  props: Props,
 ): ReactElement {
-  const [classes, inline] = resolve(style);
-  return createElement(tag, {
-    ...attributes,
-    className: `${base} ${classes}`,
-    style: inline,
-    'data-testid': testID,
+  return unstable_createElement(base === 'words' ? 'span' : 'div', {
+    ...props,
+    style: [BASES[base], props.style],
   });
 }
