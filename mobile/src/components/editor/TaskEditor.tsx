@@ -5,7 +5,7 @@ import { lockedStepsOf } from '@hcs/core/safety/lockedSteps';
 import type { SafetyText } from '@hcs/core/safety/text';
 import { clashesAmong, describeClash } from '@hcs/core/safety/warnings';
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { ScrollView } from 'react-native';
@@ -16,6 +16,7 @@ import { useBoard, useBoardState } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
 import { useAction } from '../../hooks/useAction';
 import { useCramped } from '../../hooks/useCramped';
+import { BelowTheFold } from '../layout/BelowTheFold';
 import { PageTitle } from '../layout/PageTitle';
 import { Screen } from '../layout/Screen';
 import { TopBar } from '../layout/TopBar';
@@ -52,8 +53,6 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
   const saved = useRef(false);
   const [opened, setOpened] = useState(initial);
   const [picking, setPicking] = useState<{ initial?: HazardId } | null>(null);
-  // The fields fill the first screenful, so the rest follows a frame later.
-  const pastFirstFrame = useDeferredValue(true, false);
   const readOnly = useBoardState(({ overview }) => overview.access.readOnlyRoomIds.has(roomId));
   // A housemate may add a hazard while this is open, and it is locked here at once.
   const task = useBoardState(({ tasks }) => opened && (tasks.get(opened.task.id) ?? opened.task));
@@ -109,32 +108,30 @@ export function TaskEditor({ roomId, initial, text }: Props): ReactElement {
       {cramped && <PageTitle title={title} />}
       {readOnly && <ReadOnlyNote />}
       <TaskFields state={state} roomId={roomId} task={opened?.task} />
-      {pastFirstFrame && (
-        <>
-          <HazardChips
-            hazards={hazards}
-            saved={task?.hazards ?? []}
-            text={text}
-            onAdd={() => pick()}
-            onRemove={(hazard) => change({ hazards: form.hazards.filter((other) => other !== hazard) })}
+      <BelowTheFold>
+        <HazardChips
+          hazards={hazards}
+          saved={task?.hazards ?? []}
+          text={text}
+          onAdd={() => pick()}
+          onRemove={(hazard) => change({ hazards: form.hazards.filter((other) => other !== hazard) })}
+        />
+        <WarningCard warnings={clashesAmong([shown]).map((clash) => describeClash(clash, text))} />
+        <LockedStepGroup title={t('safety.before')} steps={before} text={text} />
+        <OwnSteps state={state} scrollRef={scrollRef} />
+        <LockedStepGroup title={t('safety.after')} steps={after} text={text} />
+        {opened && task && (
+          <SavedTaskActions
+            task={task}
+            steps={form.steps}
+            onReset={(steps) => {
+              setOpened({ ...opened, steps });
+              change({ steps });
+            }}
+            onDeleted={leaveDeleted}
           />
-          <WarningCard warnings={clashesAmong([shown]).map((clash) => describeClash(clash, text))} />
-          <LockedStepGroup title={t('safety.before')} steps={before} text={text} />
-          <OwnSteps state={state} scrollRef={scrollRef} />
-          <LockedStepGroup title={t('safety.after')} steps={after} text={text} />
-          {opened && task && (
-            <SavedTaskActions
-              task={task}
-              steps={form.steps}
-              onReset={(steps) => {
-                setOpened({ ...opened, steps });
-                change({ steps });
-              }}
-              onDeleted={leaveDeleted}
-            />
-          )}
-        </>
-      )}
+        )}
+      </BelowTheFold>
       {picking && (
         <HazardSheet
           present={hazards}

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { ReactElement } from 'react';
 import { EntryForm } from '../../components/household/EntryForm';
 import { useServerCall } from '../../components/household/useServerCall';
+import { SCREENFUL } from '../../components/layout/ScreenList';
 import { ROOM_ICONS } from '../../components/planner/roomIcons';
 import { Card } from '../../components/ui/Card';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
@@ -16,6 +17,7 @@ export function CreateScreen(): ReactElement {
   const passGate = usePlusGate();
   const { call, busy, problem } = useServerCall();
   const rooms = useBoardState((state) => state.overview.rooms);
+  const drawn = useDeferredValue(rooms, rooms.slice(0, SCREENFUL));
   const [picked, setPicked] = useState<readonly string[]>([]);
 
   const toggle = (id: string): void =>
@@ -37,7 +39,7 @@ export function CreateScreen(): ReactElement {
       <Section title={t('household.create.rooms')}>
         {rooms.length > 0 && (
           <Card>
-            {rooms.map(({ room, tasks }) => (
+            {drawn.map(({ room, tasks }) => (
               <ChoiceRow
                 key={room.id}
                 icon={ROOM_ICONS[room.kind]}

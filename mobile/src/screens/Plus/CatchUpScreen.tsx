@@ -31,6 +31,8 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElem
     >
       <ScreenList
         data={plan}
+        initialNumToRender={2}
+        maxToRenderPerBatch={2}
         keyExtractor={({ day }) => day}
         renderItem={({ item }) => <CatchUpDayCard {...item} />}
         header={

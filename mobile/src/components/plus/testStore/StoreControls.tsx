@@ -5,6 +5,7 @@ import type { StoreCommand } from '../../../billing/local/commands';
 import type { LocalStore } from '../../../billing/local/localStore';
 import { useWording } from '../../../context/preferences';
 import { reportFailedWrite } from '../../../context/toasts';
+import { BelowTheFold } from '../../layout/BelowTheFold';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { describeStanding } from '../describePlan';
@@ -49,8 +50,10 @@ export function StoreControls({ store }: Props): ReactElement | null {
       </Card>
       <AccountPicker {...panel} />
       <StorePurchases {...panel} now={snapshot.at} />
-      <AccountSettings {...panel} />
-      <StoreSettings {...panel} />
+      <BelowTheFold>
+        <AccountSettings {...panel} />
+        <StoreSettings {...panel} />
+      </BelowTheFold>
     </>
   );
 }
