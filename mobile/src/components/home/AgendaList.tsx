@@ -43,9 +43,9 @@ const AgendaLine = memo(function AgendaLine({ planned, last }: Omit<Line, 'key'>
   );
 });
 
-const renderLine = ({ item: { key, ...line } }: { item: Line }): ReactElement => (
-  <AgendaLine key={key} {...line} />
-);
+const renderLine = ({ item: { key, ...line } }: { item: Line }): ReactElement => <AgendaLine {...line} />;
+// The list keeps its measurements by key, and a browser reports nothing for a row that only moved to another index.
+const keyOfPlace = (_: Line, index: number): string => String(index);
 const NO_LINES: Line[] = [];
 
 /** Tasks under their rooms. A new filter rewrites the first screenful at once, and what lies below it after the frame. */
@@ -57,13 +57,16 @@ export function AgendaList({ groups, header, footer }: Props): ReactElement {
   return (
     <ScreenList
       data={top.length > SCREENFUL ? below : NO_LINES}
+      keyExtractor={keyOfPlace}
       renderItem={renderLine}
       initialNumToRender={1}
       ListHeaderComponentStyle={null}
       header={
         <>
           <Box style={styles.header}>{header}</Box>
-          {top.slice(0, SCREENFUL).map((item) => renderLine({ item }))}
+          {top.slice(0, SCREENFUL).map(({ key, ...line }) => (
+            <AgendaLine key={key} {...line} />
+          ))}
         </>
       }
       footer={footer}

@@ -37,7 +37,7 @@ export function ScreenList<Item>({ header, footer, ...list }: Props<Item>): Reac
         contentContainerStyle={content}
         ListHeaderComponent={header ? Header : null}
         ListHeaderComponentStyle={styles.header}
-        ListFooterComponent={footer ? Footer : null}
+        ListFooterComponent={Footer}
         ListFooterComponentStyle={styles.footer}
         {...list}
       />
