@@ -70,6 +70,14 @@ test('a tap does not reach what comes to lie under the finger, nor does a second
   await expect(text(page, 'Task 2 of 3')).toBeVisible();
 });
 
+test('a task that is reached by finger takes the focus without a ring around its name', async ({ open }) => {
+  const page = await open(LONG_TASK);
+  await button(page, /^Start/).tap();
+  await button(page, 'Got it').tap();
+  await expect(page.locator(':focus')).toHaveText('Larder');
+  await expect(page.locator(':focus')).toHaveCSS('outline', /solid 0px/);
+});
+
 test('a tap on a search result takes the focus out of the field', async ({ open }) => {
   const page = await open({ seed: smallHome, hasTouch: true, isMobile: true });
   const search = page.getByRole('textbox', { name: 'Search tasks and rooms' });

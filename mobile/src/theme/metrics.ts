@@ -17,3 +17,6 @@ export const size = {
 
 /** For `Animated`. The web has no native driver, and warns when asked for one. */
 export const NATIVE_DRIVER = Platform.OS !== 'web';
+
+/** For what takes the focus without being a control. A browser's own style of ring ignores the width. */
+export const NO_RING = { outlineStyle: 'solid', outlineWidth: 0 } as const;

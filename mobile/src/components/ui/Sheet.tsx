@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { NATIVE_DRIVER, radius, size, space } from '../../theme/metrics';
+import { NATIVE_DRIVER, NO_RING, radius, size, space } from '../../theme/metrics';
 import { themedStyles } from '../../theme/themed';
 import { Box } from './hosts';
 import { Text } from './Text';
@@ -113,8 +113,8 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: 2,
     backgroundColor: palette.track,
   },
-  shrinking: { flexGrow: 0, outlineWidth: 0 },
-  fixed: { flexGrow: 0, flexShrink: 0, outlineWidth: 0 },
+  shrinking: { flexGrow: 0, ...NO_RING },
+  fixed: { flexGrow: 0, flexShrink: 0, ...NO_RING },
   content: { paddingHorizontal: size.gutter, paddingBottom: space.xs, gap: space.md },
   heading: { gap: space.xxs },
   footer: { paddingHorizontal: size.gutter, paddingTop: space.sm, gap: space.sm },
