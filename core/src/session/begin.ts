@@ -64,5 +64,7 @@ export function handOver(
   );
   const staying = Object.fromEntries(Object.entries(paused.ticks).filter(([id]) => !moving[id]));
   const currentId = paused.currentId && moving[paused.currentId] ? paused.currentId : fresh.currentId;
-  return { paused: { ...paused, ticks: staying }, fresh: { ...fresh, ticks: moving, currentId } };
+  // A welcome after weeks away speaks of the first step, which is then behind the user.
+  const welcome = Object.keys(moving).length === 0 ? fresh.welcome : null;
+  return { paused: { ...paused, ticks: staying }, fresh: { ...fresh, ticks: moving, currentId, welcome } };
 }

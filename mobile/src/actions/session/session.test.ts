@@ -156,6 +156,19 @@ test('starting afresh saves the paused session and takes over its place', async 
   expect(await history()).toMatchObject([{ stepsTicked: 1, tasks: [{ taskId: ids[0] }] }]);
 });
 
+test('after weeks away, starting afresh does not welcome the second step as the first', async () => {
+  const { device, ids, start } = await kitchenWith([{ steps: ['One', 'Two', 'Three', 'Four'] }]);
+  await device.cleanedDaysAgo(ids[0], 30);
+  const first = await start();
+  tick(first, ids[0], 0);
+  expect(first.state.remark).toMatchObject({ cue: { moment: 'returned' } });
+  await first.leave();
+
+  const second = await start();
+  tick(second, ids[0], 1);
+  expect(second.state.remark).toMatchObject({ cue: { moment: 'halfway' } });
+});
+
 test('a failed save is reported, and the next one carries everything', async () => {
   const { device, ids, start, completions } = await kitchenWith([{}, {}]);
   const runner = await start();
