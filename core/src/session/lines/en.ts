@@ -74,7 +74,7 @@ export const lines: LineBook = {
   pastHalf: [
     'Past halfway now.',
     'More behind you than ahead.',
-    'Over half the steps are ticked.',
+    'Most of it is ticked now.',
     'You’re into the second half.',
   ],
   oneLeft: [
@@ -95,11 +95,11 @@ export const lines: LineBook = {
     'You saw it through.',
     'All the steps, taken care of.',
     'No steps left. Nicely done.',
-    'From start to finish. There it is.',
+    'That was the last of them.',
   ],
   longOverdue: [
     'This one gets its turn today.',
-    'A good day to get to this one.',
+    'A good day for this one.',
     'This one will be nice to have done.',
     'Now is a fine time for this one.',
     'Glad this one is under way.',

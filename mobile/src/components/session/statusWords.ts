@@ -1,7 +1,7 @@
 import type { PlannedTask } from '@hcs/core/planner/overview';
 import type { Cue, LineBook, RunningSession } from '@hcs/core/session/model';
 import { lineFor } from '@hcs/core/session/moments';
-import { ticksOf } from '@hcs/core/session/progress';
+import { placeOf, ticksOf } from '@hcs/core/session/progress';
 import { useShallow } from 'zustand/react/shallow';
 import type { LiveSession } from '../../actions/session/runner';
 import { useLive } from '../../context/SessionContext';
@@ -18,8 +18,18 @@ export function tasksDoneWords({ done, queue }: RunningSession, t: Translate): s
   return t('session.taskCount', { done: done.length, count: queue.length });
 }
 
+/** "Task 2 of 3". */
+export function placeWords(session: RunningSession, t: Translate): string {
+  return t('session.place', {
+    place: placeOf(session, session.currentId ?? ''),
+    total: session.queue.length,
+  });
+}
+
 /** After a tick, that task's steps; after anything else, the session's tasks. */
 export function countWords({ session, shelf, remark }: Seen, t: Translate): string {
+  // The next task's "0 of 3 steps" would read as if the skipped one had lost its ticks.
+  if (remark?.kind === 'skipped') return placeWords(session, t);
   const inFocus = session.view === 'focus' && remark?.kind !== 'done' ? session.currentId : null;
   const taskId = inFocus ?? (remark && 'taskId' in remark ? remark.taskId : null);
   const count = (taskId && shelf.work.get(taskId)?.steps.length) || 0;
