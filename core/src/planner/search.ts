@@ -26,6 +26,11 @@ function foldedName(record: { name: string }): string {
   return folded;
 }
 
+/** Folds every name now, so that the first keystroke need not. */
+export function prepareSearch(rooms: readonly PlannedRoom[]): void {
+  for (const { tasks } of rooms) for (const { task } of tasks) foldedName(task);
+}
+
 /** Finds tasks, due or not, when every word is in their name or their room's. A room that matches brings all its tasks. */
 export function searchBoard(rooms: readonly PlannedRoom[], query: string): RoomGroup[] {
   const words = foldForSearch(query).split(' ');

@@ -1,6 +1,8 @@
+import { prepareSearch } from '@hcs/core/planner/search';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
+import { useBoard } from '../../context/BoardContext';
 import { useT } from '../../context/preferences';
 import { radius, size, space } from '../../theme/metrics';
 import { themedStyles, usePalette } from '../../theme/themed';
@@ -16,6 +18,7 @@ interface Props {
 
 export const SearchField = memo(function SearchField({ query, onChange }: Props): ReactElement {
   const t = useT();
+  const board = useBoard();
   const styles = useStyles();
   return (
     <Box style={styles.box}>
@@ -24,6 +27,7 @@ export const SearchField = memo(function SearchField({ query, onChange }: Props)
         placeholder={t('home.search')}
         placeholderTextColor={usePalette().secondText}
         value={query}
+        onFocus={() => prepareSearch(board.state.overview.rooms)}
         onChangeText={onChange}
         autoCorrect={false}
         autoCapitalize="none"

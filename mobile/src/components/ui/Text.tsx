@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { styleScale } from '../../theme/textScale';
@@ -16,7 +17,8 @@ interface Props extends WordsProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({
+/** Most text is as it was when the row or the page around it redraws. */
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   centred,
@@ -34,6 +36,6 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ ...typeStyles, centred: { textAlign: 'center' } });
