@@ -37,7 +37,10 @@ function streakDayOf(change: Change | undefined, me: string): Day | null {
 const isInHistory = (session: Session, me: string): boolean =>
   session.memberId === me || session.tasks.length > 0;
 
-function rowOf(change: Change, me: string): SqlValue[] {
+/** SQLite takes a record out of the array as JSON text, so it is not made text twice. */
+type Row = (SqlValue | Change)[];
+
+function rowOf(change: Change, me: string): Row {
   const record = liveOrUndefined(change);
   const sortKey =
     record?.type === 'completion'
@@ -53,15 +56,15 @@ function rowOf(change: Change, me: string): SqlValue[] {
     sortKey,
     streakDayOf(change, me),
     record ? 0 : 1,
-    JSON.stringify(change),
+    change,
   ];
 }
 
 async function saveRows(draft: Draft, edits: readonly Edit[], me: string): Promise<void> {
-  const run = async (statement: string, rows: readonly SqlValue[][]): Promise<void> => {
+  const run = async (statement: string, rows: readonly Row[]): Promise<void> => {
     if (rows.length > 0) await draft.read.sql.all(statement, [JSON.stringify(rows)]);
   };
-  const refsWhere = (wanted: (edit: Edit) => boolean): SqlValue[][] =>
+  const refsWhere = (wanted: (edit: Edit) => boolean): Row[] =>
     edits.filter(wanted).map(({ ref }) => [ref.type, ref.id]);
 
   await run(
