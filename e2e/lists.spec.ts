@@ -1,7 +1,8 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import type { TestDevice } from '../mobile/test/device';
-import { button, expect, goBack, test } from './support/app';
+import { button, expect, goBack, goToTab, test, travelTo } from './support/app';
 import { inSheet } from './support/editor';
+import { doneDaysAgo } from './support/seeds';
 
 const NUMBERS = Array.from({ length: 90 }, (_, index) => 100 + index);
 const isQuick = (number: number) => number >= 130 || number % 5 === 0;
@@ -76,4 +77,21 @@ test('a long room can be read from end to end after its tasks change places', as
   await inSheet(page, 'Yesterday').click();
   await goBack(page);
   await readDownAndUp(page, [...NUMBERS.slice(1, 30), 100]);
+});
+
+test('a list that fills while it is covered draws no more than a screenful', async ({ open }) => {
+  const page = await open({
+    seed: async (device) => {
+      await crowdedHome(device);
+      for (const taskId of device.board.state.tasks.keys()) await doneDaysAgo(device, taskId, 0);
+    },
+  });
+  await goToTab(page, 'Settings');
+  await travelTo(page, '2026-06-17T10:00:00Z');
+  await expect(page.getByText('Job 100')).toBeAttached();
+  for (let batch = 0; batch < 10; batch++) await page.clock.runFor(100);
+  expect(await page.getByText(/^Job/).count()).toBeLessThan(10);
+
+  await goToTab(page, 'Home');
+  await readThrough(page, NUMBERS, 1);
 });

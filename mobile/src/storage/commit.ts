@@ -49,15 +49,7 @@ function rowOf(change: Change, me: string): Row {
         ? record.startedAt
         : null;
   const parentId = parentOf(change)?.id ?? null;
-  return [
-    change.type,
-    change.id,
-    parentId,
-    sortKey,
-    streakDayOf(change, me),
-    record ? 0 : 1,
-    change,
-  ];
+  return [change.type, change.id, parentId, sortKey, streakDayOf(change, me), record ? 0 : 1, change];
 }
 
 async function saveRows(draft: Draft, edits: readonly Edit[], me: string): Promise<void> {

@@ -1,4 +1,5 @@
-import { createContext, use, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useMemo, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { FlatListProps } from 'react-native';
@@ -23,12 +24,18 @@ const Header = (): ReactNode => use(EndsContext).header;
 const Footer = (): ReactNode => use(EndsContext).footer;
 
 /** A virtual list that fills a `Screen`. It draws one screenful first, so its length costs nothing. */
-export function ScreenList<Item>({ header, footer, ...list }: Props<Item>): ReactElement {
+export function ScreenList<Item>({ header, footer, data, ...list }: Props<Item>): ReactElement {
   const underBars = use(UnderBarsContext);
   const content = useMemo(() => [styles.content, { paddingBottom: space.md + underBars }], [underBars]);
+  // A browser measures nothing on a covered screen, and a list that has no row's height to go by draws every row.
+  const showsRows = useIsFocused() && Boolean(data?.length);
+  const [hasShownRows, setHasShownRows] = useState(showsRows);
+  if (showsRows && !hasShownRows) setHasShownRows(true);
+
   return (
     <EndsContext value={{ header, footer }}>
       <FlatList
+        data={hasShownRows ? data : null}
         tabIndex={0}
         initialNumToRender={SCREENFUL}
         maxToRenderPerBatch={SCREENFUL}
