@@ -1,6 +1,6 @@
 import { moveStep } from '@hcs/core/editor/form';
 import { LIMITS } from '@hcs/core/records/limits';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScrollView } from 'react-native';
@@ -27,14 +27,15 @@ export function OwnSteps({ state, scrollRef }: Props): ReactElement {
   const t = useT();
   const [added, setAdded] = useState(0);
   const [menuFor, setMenuFor] = useState<string | null>(null);
-  const { steps } = state.form;
+  const { form, changeSteps } = state;
+  const { steps } = form;
   const full = steps.length >= LIMITS.stepsPerTask;
 
-  const addStep = (): void => {
+  const addStep = useCallback((): void => {
     if (full) return;
-    state.change({ steps: [...steps, { id: `new-${added + 1}`, text: '' }] });
+    changeSteps((current) => [...current, { id: `new-${added + 1}`, text: '' }]);
     setAdded(added + 1);
-  };
+  }, [added, changeSteps, full]);
 
   return (
     <Section title={t('safety.own')}>
@@ -44,7 +45,7 @@ export function OwnSteps({ state, scrollRef }: Props): ReactElement {
             <DraggableSteps
               ids={steps.map(({ id }) => id)}
               scrollRef={scrollRef}
-              onMove={(id, to) => state.change({ steps: moveStep(steps, id, to) })}
+              onMove={(id, to) => changeSteps((current) => moveStep(current, id, to))}
             />
           )}
           <Tap disabled={full} onPress={addStep} style={styles.add}>

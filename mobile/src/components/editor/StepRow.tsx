@@ -1,5 +1,6 @@
+import type { FormStep } from '@hcs/core/editor/form';
 import { LIMITS } from '@hcs/core/records/limits';
-import { use, useId } from 'react';
+import { memo, use, useId } from 'react';
 import type { ReactElement } from 'react';
 import { useT } from '../../context/preferences';
 import { radius, size, space } from '../../theme/metrics';
@@ -11,20 +12,58 @@ import { Problem } from '../ui/Problem';
 import { Grip } from './Grip';
 import { GrowingInput } from './GrowingInput';
 import { StepListContext } from './StepListContext';
+import type { StepList } from './StepListContext';
+import type { TaskFormState } from './useTaskForm';
 
+interface Props
+  extends Pick<TaskFormState, 'changeSteps' | 'inputRef'>, Pick<StepList, 'addStep' | 'openMenu'>, FormStep {
+  number: number;
+  problem: string | null;
+  newest: boolean;
+  /** Whether Enter adds another step. */
+  continues: boolean;
+}
+
+/** Picks out one step's part of the form, so that a keystroke redraws its own row alone. */
 export function StepRow({ id }: { id: string }): ReactElement | null {
-  const t = useT();
-  const styles = useStyles();
-  const palette = usePalette();
-  const problemId = useId();
   const list = use(StepListContext);
   const step = list?.state.form.steps.find((candidate) => candidate.id === id);
   if (!list || !step) return null;
 
-  const { form, change, problemOf, inputRef } = list.state;
+  const { form, changeSteps, problemOf, inputRef } = list.state;
   const number = form.steps.indexOf(step) + 1;
-  const problem = problemOf(id, LIMITS.stepText);
-  const continues = number === form.steps.length && step.text.trim() !== '';
+  return (
+    <DrawnRow
+      id={id}
+      text={step.text}
+      number={number}
+      problem={problemOf(id, LIMITS.stepText)}
+      newest={id === list.newestId}
+      continues={number === form.steps.length && step.text.trim() !== ''}
+      changeSteps={changeSteps}
+      inputRef={inputRef}
+      addStep={list.addStep}
+      openMenu={list.openMenu}
+    />
+  );
+}
+
+const DrawnRow = memo(function DrawnRow({
+  id,
+  text,
+  number,
+  problem,
+  newest,
+  continues,
+  changeSteps,
+  inputRef,
+  addStep,
+  openMenu,
+}: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const palette = usePalette();
+  const problemId = useId();
 
   return (
     <Box style={styles.row}>
@@ -35,15 +74,15 @@ export function StepRow({ id }: { id: string }): ReactElement | null {
           aria-label={t('editor.step', { number })}
           aria-invalid={Boolean(problem)}
           aria-describedby={problem ? problemId : undefined}
-          autoFocus={id === list.newestId}
+          autoFocus={newest}
           placeholder={t('editor.stepExample')}
           placeholderTextColor={palette.secondText}
           enterKeyHint={continues ? 'next' : 'done'}
-          value={step.text}
-          onChangeText={(text) =>
-            change({ steps: form.steps.map((other) => (other === step ? { id, text } : other)) })
+          value={text}
+          onChangeText={(typed) =>
+            changeSteps((steps) => steps.map((step) => (step.id === id ? { id, text: typed } : step)))
           }
-          onSubmitEditing={() => continues && list.addStep()}
+          onSubmitEditing={() => continues && addStep()}
           style={styles.input}
         />
         {problem ? (
@@ -56,11 +95,11 @@ export function StepRow({ id }: { id: string }): ReactElement | null {
         icon="ellipsis-vertical"
         tone="second"
         label={t('editor.stepOptions', { number })}
-        onPress={() => list.openMenu(id)}
+        onPress={() => openMenu(id)}
       />
     </Box>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   row: {

@@ -1,8 +1,8 @@
 import { checkForm } from '@hcs/core/editor/checkForm';
 import type { TaskValues } from '@hcs/core/editor/checkForm';
 import { hasEdits } from '@hcs/core/editor/form';
-import type { TaskForm } from '@hcs/core/editor/form';
-import { useState } from 'react';
+import type { FormStep, TaskForm } from '@hcs/core/editor/form';
+import { useCallback, useState } from 'react';
 import type { RefCallback } from 'react';
 import type { TextInput } from 'react-native';
 import { useT } from '../../context/preferences';
@@ -11,6 +11,7 @@ export interface TaskFormState {
   form: TaskForm;
   edited: boolean;
   change: (changes: Partial<TaskForm>) => void;
+  changeSteps: (update: (steps: readonly FormStep[]) => FormStep[]) => void;
   /** The message to show beside a field, whose limit is `most`. */
   problemOf: (field: string, most: number) => string | null;
   inputRef: (field: string) => RefCallback<TextInput>;
@@ -29,12 +30,16 @@ export function useTaskForm(opened: TaskForm): TaskFormState {
     form,
     edited: hasEdits(form, opened),
     change: (changes) => setForm((current) => ({ ...current, ...changes })),
+    changeSteps: useCallback(
+      (update) => setForm((current) => ({ ...current, steps: update(current.steps) })),
+      [],
+    ),
     problemOf: (field, most) => {
       const problem = problems.get(field);
       // An empty field is no mistake while it is being retyped, but more typing never mends one that is too long.
       return problem && (submitted || problem === 'tooLong') ? t(`fieldProblem.${problem}`, { most }) : null;
     },
-    inputRef: (field) => (input) => void inputs.set(field, input),
+    inputRef: useCallback((field) => (input) => void inputs.set(field, input), [inputs]),
     submit: () => {
       setSubmitted(true);
       const [first] = problems.keys();
