@@ -1,13 +1,13 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Day } from '../records/model';
 
 // Arithmetic runs on a UTC calendar, which has no skipped or repeated days, so no time zone can change a result.
 const EPOCH = new UTCDateMini(1970, 0, 1);
 
-// A board asks about the same few months thousands of times.
-const monthStarts = new Map<string, number>();
+// A board asks about the same few hundred days thousands of times.
+const numberOfDay = new Map<Day, number>();
 const dayOfNumber = new Map<number, Day>();
 
 function partsOf(day: Day): [year: number, monthIndex: number, date: number] {
@@ -15,13 +15,12 @@ function partsOf(day: Day): [year: number, monthIndex: number, date: number] {
 }
 
 function toNumber(day: Day): number {
-  const month = day.slice(0, 7);
-  let start = monthStarts.get(month);
-  if (start === undefined) {
-    start = differenceInCalendarDays(new UTCDateMini(...partsOf(`${month}-01`)), EPOCH);
-    monthStarts.set(month, start);
+  let number = numberOfDay.get(day);
+  if (number === undefined) {
+    number = Date.UTC(...partsOf(day)) / millisecondsInDay;
+    numberOfDay.set(day, number);
   }
-  return start + Number(day.slice(8)) - 1;
+  return number;
 }
 
 /** The calendar date of a moment in the device's time zone. */
