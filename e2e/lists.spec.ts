@@ -3,6 +3,7 @@ import type { TestDevice } from '../mobile/test/device';
 import { button, expect, goBack, goToTab, test, travelTo } from './support/app';
 import { inSheet } from './support/editor';
 import { doneDaysAgo } from './support/seeds';
+import { enterSession, settled } from './support/session';
 
 const NUMBERS = Array.from({ length: 90 }, (_, index) => 100 + index);
 const isQuick = (number: number) => number >= 130 || number % 5 === 0;
@@ -94,4 +95,23 @@ test('a list that fills while it is covered draws no more than a screenful', asy
 
   await goToTab(page, 'Home');
   await readThrough(page, NUMBERS, 1);
+});
+
+test('as a checklist folds its done tasks, those that move up into the window are drawn', async ({
+  open,
+}) => {
+  const jobs = NUMBERS.slice(0, 10);
+  const page = await open({
+    seed: async (device) => {
+      const room = await device.addRoom('Kitchen');
+      for (const number of jobs) await device.addTask(room, { name: `Job ${number}` });
+    },
+  });
+  const card = (number: number) => page.getByRole('group', { name: `Job ${number}` });
+  await enterSession(page);
+  for (const number of jobs.slice(0, -2)) {
+    await card(number).getByRole('button', { name: 'Done' }).click();
+    await settled(page);
+    await expect(card(number + 2)).toBeVisible();
+  }
 });

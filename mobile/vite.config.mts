@@ -38,7 +38,7 @@ const rewrites = (): Plugin[] => [
     `await new Promise((held) => navigator.locks.request('planner-files', () => new Promise(() => held(0))));
      _vfs = await AccessHandlePoolVFS.create(`,
   ),
-  // A covered screen has no size. Its list would measure every row again, and forget where they were.
+  // A covered screen has no size. Its list would take that for its own length, and measure itself again on return.
   rewrite(
     /useElementLayout\/index\.js$/,
     'entries.forEach(',

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { FlatListProps } from 'react-native';
 import { size, space } from '../../theme/metrics';
+import { ListCell } from './ListCell';
 import { UnderBarsContext } from './tabBarClearance';
 
 /** About as many rows as a phone shows under a header. */
@@ -42,6 +43,7 @@ export function ScreenList<Item>({ header, footer, data, ...list }: Props<Item>)
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={content}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header ? Header : null}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={Footer}
