@@ -115,3 +115,24 @@ test('as a checklist folds its done tasks, those that move up into the window ar
     await expect(card(number + 2)).toBeVisible();
   }
 });
+
+for (const [place, job] of [
+  ['in the first screenful', 101],
+  ['below it', 108],
+] as const) {
+  test(`a row ${place} stays its task’s when a new day puts another above it`, async ({ open }) => {
+    const page = await open({
+      seed: async (device) => {
+        await doneDaysAgo(device, await device.addTask(await device.addRoom('Hall'), { name: 'Sweep' }), 6);
+        device.now = new Date(device.now.getTime() + 1000);
+        const room = await device.addRoom('Kitchen');
+        for (const number of NUMBERS.slice(0, 12)) await device.addTask(room, { name: `Job ${number}` });
+      },
+    });
+    await button(page, `Job ${job}`).focus();
+    await travelTo(page, '2026-06-11T10:00:00Z');
+    await expect(button(page, 'Sweep')).toBeAttached();
+    await expect(button(page, 'Job 105')).toContainText('1 day overdue');
+    await expect(button(page, `Job ${job}`)).toBeFocused();
+  });
+}

@@ -47,6 +47,7 @@ export function TodayScreen(): ReactElement {
       footer={!searching && startable.length > 0 && <StartBar tasks={startable} minutes={chip} />}
     >
       <AgendaList
+        rooms={rooms}
         groups={groups}
         header={
           <>
