@@ -3,7 +3,7 @@ import type { TestDevice } from '../mobile/test/device';
 import { button, expect, goBack, goToTab, test, travelTo } from './support/app';
 import { inSheet } from './support/editor';
 import { doneDaysAgo } from './support/seeds';
-import { enterSession, settled } from './support/session';
+import { enterSession, kitchenOf, settled } from './support/session';
 
 const NUMBERS = Array.from({ length: 90 }, (_, index) => 100 + index);
 const isQuick = (number: number) => number >= 130 || number % 5 === 0;
@@ -101,12 +101,7 @@ test('as a checklist folds its done tasks, those that move up into the window ar
   open,
 }) => {
   const jobs = NUMBERS.slice(0, 10);
-  const page = await open({
-    seed: async (device) => {
-      const room = await device.addRoom('Kitchen');
-      for (const number of jobs) await device.addTask(room, { name: `Job ${number}` });
-    },
-  });
+  const page = await open({ seed: kitchenOf(...jobs.map((number) => ({ name: `Job ${number}` }))) });
   const card = (number: number) => page.getByRole('group', { name: `Job ${number}` });
   await enterSession(page);
   for (const number of jobs.slice(0, -2)) {

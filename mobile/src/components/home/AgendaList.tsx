@@ -30,7 +30,6 @@ const AgendaLine = memo(function AgendaLine({ planned, last }: Line): ReactEleme
 });
 
 const renderLine = ({ item }: { item: Line }): ReactElement => <AgendaLine {...item} />;
-const idOf = ({ id }: Line): string => id;
 const NO_LINES: Line[] = [];
 
 /** Tasks under their rooms. A new filter rewrites the first screenful at once, and what lies below it after the frame. */
@@ -42,7 +41,6 @@ export function AgendaList({ rooms, groups, header, footer }: Props): ReactEleme
   return (
     <ScreenList
       data={top.length < SCREENFUL ? NO_LINES : below}
-      keyExtractor={idOf}
       renderItem={renderLine}
       initialNumToRender={1}
       ListHeaderComponentStyle={null}

@@ -5,7 +5,7 @@ import { SCREENFUL } from '../layout/ScreenList';
 import { linesOf } from './lines';
 import type { Line } from './lines';
 
-export interface KeyedLine extends Line {
+interface KeyedLine extends Line {
   key: string;
 }
 

@@ -10,6 +10,7 @@ import type { CellRendererProps, LayoutChangeEvent } from 'react-native';
 export function ListCell<Item>({ children, index, onLayout }: CellRendererProps<Item>): ReactElement {
   const ref = useRef<View & HTMLElement>(null);
 
+  // A row that changes places may resize nothing, so a new index measures it afresh.
   useEffect(() => {
     const cell = ref.current;
     if (!cell?.parentElement) return;
